@@ -1,0 +1,10 @@
+export * from "./limits.ts";
+export * from "./units.ts";
+export * from "./rating/classTable.ts";
+export * from "./rating/parcelWeight.ts";
+export * from "./rating/rateFreight.ts";
+export * from "./record/checkMeasurement.ts";
+export * from "./record/measurement.ts";
+export * from "./record/scanEvidence.ts";
+export * from "./record/userDefaults.ts";
+export { cleanText } from "./text/cleanText.ts";

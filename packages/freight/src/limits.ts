@@ -1,0 +1,30 @@
+import { leastCountingAs } from "./units.ts";
+
+/** The shortest side. Compare with `isValidSide`, which also lets 2.54 cm pass. */
+export const MIN_SIDE_IN = 1;
+/** The longest side. */
+export const MAX_SIDE_IN = 600;
+/** The lightest piece. */
+export const MIN_WEIGHT_LB = 0.1;
+/** The heaviest piece. */
+export const MAX_WEIGHT_LB = 50_000;
+/** The fewest pieces in a record. */
+export const MIN_PIECES = 1;
+/** The most pieces in a record. */
+export const MAX_PIECES = 999;
+/** The most characters in a reference. */
+export const MAX_REFERENCE_LENGTH = 40;
+/** The most characters in the notes. */
+export const MAX_NOTES_LENGTH = 500;
+
+export const MIN_STORED_SIDE_IN = leastCountingAs(MIN_SIDE_IN);
+
+/** Whether a side can be saved. */
+export function isValidSide(inches: number): boolean {
+  return inches >= MIN_STORED_SIDE_IN && inches <= MAX_SIDE_IN;
+}
+
+/** Whether a piece's weight can be saved. */
+export function isValidWeight(pounds: number): boolean {
+  return pounds >= MIN_WEIGHT_LB && pounds <= MAX_WEIGHT_LB;
+}

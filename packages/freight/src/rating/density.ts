@@ -1,0 +1,28 @@
+import Big from "big.js";
+import { CUBIC_INCHES_PER_CUBIC_FOOT, type Sizes } from "../units.ts";
+
+// A constructor of its own, whose divisions stop at two decimals and round half-up.
+const TwoDecimals = Big();
+TwoDecimals.DP = 2;
+TwoDecimals.RM = Big.roundHalfUp;
+
+// Floating point errs by under 0.00001 of a hundredth, even on the densest valid piece.
+const NEAR_TIE_HUNDREDTHS = 0.001;
+
+export function exactCubicInches({ lengthIn, widthIn, heightIn }: Sizes): Big {
+  return Big(lengthIn).times(widthIn).times(heightIn);
+}
+
+export function exactDensityPcf(weightLb: Big, cubicInches: Big): number {
+  return TwoDecimals(weightLb).times(CUBIC_INCHES_PER_CUBIC_FOOT).div(cubicInches).toNumber();
+}
+
+/** A piece's density. Decimal division is slow, so it only settles ties such as 7.995. */
+export function pieceDensityPcf(sizes: Sizes, weightLb: number): number {
+  const cubicInches = sizes.lengthIn * sizes.widthIn * sizes.heightIn;
+  const hundredths = (100 * weightLb * CUBIC_INCHES_PER_CUBIC_FOOT) / cubicInches;
+  const isNearTie = Math.abs((hundredths % 1) - 0.5) < NEAR_TIE_HUNDREDTHS;
+  return isNearTie
+    ? exactDensityPcf(Big(weightLb), exactCubicInches(sizes))
+    : Math.round(hundredths) / 100;
+}
