@@ -1,6 +1,6 @@
-import { leastCountingAs } from "./units.ts";
+import { leastCountingAs, measureOf, type Unit } from "./units.ts";
 
-/** The shortest side. Compare with `isValidSide`, which also lets 2.54 cm pass. */
+/** The shortest side. Compare with `isWithinLimits`, which also lets 2.54 cm pass. */
 export const MIN_SIDE_IN = 1;
 /** The longest side. */
 export const MAX_SIDE_IN = 600;
@@ -19,12 +19,9 @@ export const MAX_NOTES_LENGTH = 500;
 
 export const MIN_STORED_SIDE_IN = leastCountingAs(MIN_SIDE_IN);
 
-/** Whether a side can be saved. */
-export function isValidSide(inches: number): boolean {
-  return inches >= MIN_STORED_SIDE_IN && inches <= MAX_SIDE_IN;
-}
-
-/** Whether a piece's weight can be saved. */
-export function isValidWeight(pounds: number): boolean {
-  return pounds >= MIN_WEIGHT_LB && pounds <= MAX_WEIGHT_LB;
+/** Whether a side (for in or cm) or a piece's weight (for lb or kg) can be saved. */
+export function isWithinLimits(stored: number, unit: Unit): boolean {
+  return measureOf(unit) === "size"
+    ? stored >= MIN_STORED_SIDE_IN && stored <= MAX_SIDE_IN
+    : stored >= MIN_WEIGHT_LB && stored <= MAX_WEIGHT_LB;
 }

@@ -1,4 +1,5 @@
 import Big from "big.js";
+import { withoutFloatNoise } from "./floatNoise.ts";
 
 /** The kinds of handling unit, in the order that screens list them. */
 export const HANDLING_UNITS = ["pallet", "crate", "carton", "other"] as const;
@@ -25,8 +26,15 @@ export type Sizes = { lengthIn: number; widthIn: number; heightIn: number };
 /** The divisor that turns L × W × H into cubic feet. */
 export const CUBIC_INCHES_PER_CUBIC_FOOT = 1728;
 
-const STORED_PER_UNIT = { in: Big(1), cm: Big("0.3937"), lb: Big(1), kg: Big("2.20462") };
+export const INCHES_PER_FOOT = 12;
+export const STORED_PER_UNIT = { in: Big(1), cm: Big("0.3937"), lb: Big(1), kg: Big("2.20462") };
 const TRUE_CM_PER_INCH = Big("2.54");
+
+export type Measure = "size" | "weight";
+
+export function measureOf(unit: Unit): Measure {
+  return unit === "in" || unit === "cm" ? "size" : "weight";
+}
 
 /** An amount in `unit` as the inches or pounds that are stored. */
 export function toStored(amount: number, unit: Unit): number {
@@ -35,7 +43,7 @@ export function toStored(amount: number, unit: Unit): number {
 
 /** Stored inches or pounds as an amount in `unit`, not rounded. */
 export function fromStored(stored: number, unit: Unit): number {
-  return Big(stored).div(STORED_PER_UNIT[unit]).toNumber();
+  return withoutFloatNoise(stored / STORED_PER_UNIT[unit].toNumber()).toNumber();
 }
 
 /**

@@ -1,4 +1,5 @@
 import Big from "big.js";
+import { withoutFloatNoise } from "../floatNoise.ts";
 import { CUBIC_INCHES_PER_CUBIC_FOOT, type Sizes } from "../units.ts";
 
 // A constructor of its own, whose divisions stop at two decimals and round half-up.
@@ -25,4 +26,11 @@ export function pieceDensityPcf(sizes: Sizes, weightLb: number): number {
   return isNearTie
     ? exactDensityPcf(Big(weightLb), exactCubicInches(sizes))
     : Math.round(hundredths) / 100;
+}
+
+/** Total weight ÷ total cube, rounded like any density; 0 when there is no cube. */
+export function pooledDensityPcf(totalWeightLb: number, cubicFeet: number): number {
+  if (cubicFeet === 0) return 0;
+  const cubicInches = withoutFloatNoise(cubicFeet * CUBIC_INCHES_PER_CUBIC_FOOT);
+  return exactDensityPcf(withoutFloatNoise(totalWeightLb), cubicInches);
 }
