@@ -18,3 +18,12 @@ export function median(values: readonly number[]): number {
 export function clamp(value: number, lowest: number, highest: number): number {
   return Math.min(highest, Math.max(lowest, value));
 }
+
+export function shareOf<Item>(items: readonly Item[], counts: (item: Item) => boolean): number {
+  return items.filter(counts).length / items.length;
+}
+
+/** The chance that a normal error is within so many standard deviations (Pólya's form, to 0.007). */
+export function chanceWithin(spreads: number): number {
+  return Math.sqrt(1 - Math.exp((-2 * spreads * spreads) / Math.PI));
+}

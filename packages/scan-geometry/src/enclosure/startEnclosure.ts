@@ -1,0 +1,63 @@
+import { faultIn, usablePartOf } from "../checkScan.ts";
+import { explain } from "../fit/explain.ts";
+import { NO_BOX_FITS, reasonToRefuse } from "../fit/judge.ts";
+import { measure } from "../fit/measure.ts";
+import { fixedDeviates, sample } from "../fit/sample.ts";
+import { cameraOf } from "../fit/scene.ts";
+import { SPREADS_PER_MARGIN, type Refusal } from "../reading.ts";
+import { DECK_MARKS, FLOOR_MARKS, TOP_MARKS, type ScanCase } from "../scanCase.ts";
+import { enclose, type Enclosure } from "./enclosure.ts";
+
+/** The box starts this high, as a share of its width or the phone's height: low enough to be in view. */
+const STARTING_HEIGHT = 0.75;
+
+/**
+ * The box to pull around a load that is not one, standing on the three floor marks. Top and deck
+ * marks are ignored. Call it again when a floor mark or the scale changes.
+ */
+export function startEnclosure(given: ScanCase): Enclosure | Refusal {
+  const scan = floorPartOf(usablePartOf(given));
+  const fault = faultIn(scan) ?? missingFooting(scan);
+  if (fault) return { refused: fault };
+
+  const explanations = explain(scan);
+  const [best] = explanations;
+  if (!best) return { refused: NO_BOX_FITS };
+  const samples = sample(explanations, fixedDeviates(300));
+  const measured = measure(samples, scan.scale);
+  const refused = reasonToRefuse(scan, best, samples, measured, ["length", "width"]);
+  if (refused) return { refused };
+
+  const { sizesIn, marginIn, phone } = measured;
+  const [left, right] =
+    best.scene.logLeft >= best.scene.logRight
+      ? (["length", "width"] as const)
+      : (["width", "length"] as const);
+  const maxZ = STARTING_HEIGHT * Math.min(sizesIn.width, phone.heightIn);
+  const base = { minX: 0, maxX: sizesIn[right], minY: 0, maxY: sizesIn[left], maxZ };
+  const spreads = {
+    left: marginIn[left] / sizesIn[left] / SPREADS_PER_MARGIN,
+    right: marginIn[right] / sizesIn[right] / SPREADS_PER_MARGIN,
+    height: phone.marginIn / phone.heightIn / SPREADS_PER_MARGIN,
+  };
+  return enclose(
+    { camera: cameraOf(best.scene, scan.image), scale: given.scale, base, spreads },
+    base,
+  );
+}
+
+/** Only the footprint is fitted, so nothing may be added to it for an overhang. */
+function floorPartOf(scan: ScanCase): ScanCase {
+  const marks = { ...scan.marks };
+  [...TOP_MARKS, ...DECK_MARKS].forEach((name) => delete marks[name]);
+  const scale = scan.scale.kind === "pallet" ? { ...scan.scale, loadWithin: true } : scan.scale;
+  return { ...scan, handlingUnit: "other", marks, scale };
+}
+
+function missingFooting({ marks, scale }: ScanCase): string | null {
+  if (!FLOOR_MARKS.every((name) => marks[name])) return "Mark all three floor corners.";
+  if (scale.kind === "edge" && scale.edge === "height") {
+    return "A height cannot scale a box that you pull. Give a floor edge, or choose another scale.";
+  }
+  return null;
+}

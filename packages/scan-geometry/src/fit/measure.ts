@@ -1,0 +1,71 @@
+import { bySide, toleranceIn, UNCHECKED_CONFIDENCE, type BySide } from "../reading.ts";
+import type { Scale } from "../scanCase.ts";
+import { sizesOf } from "../space/box.ts";
+import { median, quantile, shareOf } from "../statistics.ts";
+import type { Sample } from "./sample.ts";
+
+const MARGIN_COVERS = 0.95;
+/** From this chance of a real overhang, "the load stays within its pallet" is in doubt. */
+const DOUBTFUL_OVERHANG = 0.15;
+
+export type Measure = {
+  sizesIn: BySide;
+  marginIn: BySide;
+  confidence: number;
+  phone: { heightIn: number; marginIn: number };
+  /** The marks speak against the person's word that the load stays within its pallet. */
+  overhangDenied: boolean;
+};
+
+/** Reads sizes, margins and confidence off the samples. */
+export function measure(samples: readonly Sample[], scale: Scale): Measure {
+  const sampled = samples.map(({ bounds }) => sizesOf(bounds));
+  const stated = statedFootprint(scale);
+  const sizesIn = { ...bySide((side) => median(sampled.map((sizes) => sizes[side]))), ...stated };
+  const marginIn = bySide((side) =>
+    marginAround(
+      sizesIn[side],
+      sampled.map((sizes) => sizes[side]),
+    ),
+  );
+
+  const slackIn = bySide((side) => toleranceIn(sizesIn[side]));
+  const footprintIsRight = ({ length, width }: BySide) =>
+    Math.abs(length - sizesIn.length) <= slackIn.length &&
+    Math.abs(width - sizesIn.width) <= slackIn.width;
+  const chance = shareOf(
+    sampled,
+    (sizes) => footprintIsRight(sizes) && Math.abs(sizes.height - sizesIn.height) <= slackIn.height,
+  );
+  const overhangDenied =
+    stated !== null && 1 - shareOf(sampled, footprintIsRight) > DOUBTFUL_OVERHANG;
+  const unchecked = overhangDenied || isGuessed(scale);
+
+  const phoneHeightsIn = samples.map(({ phoneHeightIn }) => phoneHeightIn);
+  const heightIn = median(phoneHeightsIn);
+  return {
+    sizesIn,
+    marginIn,
+    confidence: unchecked ? Math.min(chance, UNCHECKED_CONFIDENCE) : chance,
+    phone: { heightIn, marginIn: marginAround(heightIn, phoneHeightsIn) },
+    overhangDenied,
+  };
+}
+
+/** Whether the scale is only the default phone height. */
+export function isGuessed(scale: Scale): boolean {
+  return scale.kind === "phoneHeight" && !scale.learnt;
+}
+
+function statedFootprint(scale: Scale): Omit<BySide, "height"> | null {
+  if (scale.kind !== "pallet" || !scale.loadWithin) return null;
+  const { lengthIn, widthIn } = scale;
+  return { length: Math.max(lengthIn, widthIn), width: Math.min(lengthIn, widthIn) };
+}
+
+function marginAround(centre: number, values: number[]): number {
+  return quantile(
+    values.map((value) => Math.abs(value - centre)),
+    MARGIN_COVERS,
+  );
+}
