@@ -55,6 +55,8 @@ function readFinished(plain: string, unit: Unit, mark: DecimalMark) {
 function endingsFor(plain: string): string[] {
   // A bare zero is far more often a wrong entry than the start of a right one.
   if (/^0+$/.test(plain)) return [];
+  // An ambiguous 1,200 looks finished, so it is questioned at once.
+  if (/[.,]\d{3}$/.test(plain)) return [];
   const lastWord = plain.split(/[^a-z]/).pop();
   return lastWord ? unitNameEndings(lastWord) : NUMBER_ENDINGS;
 }
