@@ -17,6 +17,7 @@ export const MAX_REFERENCE_LENGTH = 40;
 /** The most characters in the notes. */
 export const MAX_NOTES_LENGTH = 500;
 
+/** The shortest side as it can be stored: 2.54 cm. */
 export const MIN_STORED_SIDE_IN = leastCountingAs(MIN_SIDE_IN);
 
 /** Whether a side (for in or cm) or a piece's weight (for lb or kg) can be saved. */

@@ -14,7 +14,7 @@ export function exactCubicInches({ lengthIn, widthIn, heightIn }: Sizes): Big {
   return Big(lengthIn).times(widthIn).times(heightIn);
 }
 
-export function exactDensityPcf(weightLb: Big, cubicInches: Big): number {
+function exactDensityPcf(weightLb: Big, cubicInches: Big): number {
   return TwoDecimals(weightLb).times(CUBIC_INCHES_PER_CUBIC_FOOT).div(cubicInches).toNumber();
 }
 

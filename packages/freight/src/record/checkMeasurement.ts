@@ -1,3 +1,4 @@
+import { z } from "zod";
 import type { ClassTable } from "../rating/classTable.ts";
 import { rateFreight, type Rating } from "../rating/rateFreight.ts";
 import { measurementSchema, type Measurement } from "./measurement.ts";
@@ -10,12 +11,16 @@ export type MeasurementCheck =
 // Half a hundredth, with a little room for floating point.
 const TWO_DECIMALS_SLACK = 0.005001;
 
+// The compiled schema parses several times faster. It is built on first use, to spare start-up.
+let compiledSchema: typeof measurementSchema | undefined;
+
 /** The one validator of app and server. It hands back UTC times and a lower-case id. */
 export function checkMeasurement(
   input: unknown,
   tableOfVersion: (version: string) => ClassTable | null | undefined,
 ): MeasurementCheck {
-  const parsed = measurementSchema.safeParse(input);
+  compiledSchema ??= z.compile(measurementSchema);
+  const parsed = compiledSchema.safeParse(input);
   if (!parsed.success) {
     const [issue] = parsed.error.issues;
     const isInScan = !issue || issue.path[0] === "scan";

@@ -4,6 +4,8 @@ import { z } from "zod";
 const EARLIEST_MS = Date.parse("0001-01-01T00:00:00.000Z");
 const LATEST_MS = Date.parse("9999-12-31T23:59:59.999Z");
 
+const UTC_WITH_MILLISECONDS = /\.\d{3}Z$/;
+
 function isStorableTime(time: string): boolean {
   const ms = Date.parse(time);
   return ms >= EARLIEST_MS && ms <= LATEST_MS;
@@ -15,5 +17,5 @@ export function timeSchema(name: string) {
 }
 
 export function toUtcTime(time: string): string {
-  return new Date(time).toISOString();
+  return UTC_WITH_MILLISECONDS.test(time) ? time : new Date(time).toISOString();
 }
