@@ -1,4 +1,4 @@
-import Big from "big.js";
+import { Big } from "big.js";
 
 // A double holds 15 digits; sums and quotients spoil the last few.
 const TRUSTED_DIGITS = 12;

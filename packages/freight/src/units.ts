@@ -1,4 +1,4 @@
-import Big from "big.js";
+import { Big } from "big.js";
 import { withoutFloatNoise } from "./floatNoise.ts";
 
 /** The kinds of handling unit, in the order that screens list them. */

@@ -1,4 +1,4 @@
-import Big from "big.js";
+import { Big } from "big.js";
 import { withoutFloatNoise } from "../floatNoise.ts";
 import { CUBIC_INCHES_PER_CUBIC_FOOT, type Sizes } from "../units.ts";
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import { piece } from "../testing/loads.ts";
 import { toStored } from "../units.ts";

@@ -1,4 +1,4 @@
-import Big from "big.js";
+import { Big } from "big.js";
 import { CUBIC_INCHES_PER_CUBIC_FOOT, type Sizes } from "../units.ts";
 import { bandOf, type ClassTable } from "./classTable.ts";
 import { pieceDensityPcf } from "./density.ts";

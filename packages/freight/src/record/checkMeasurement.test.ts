@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import { MAX_NOTES_LENGTH, MAX_REFERENCE_LENGTH } from "../limits.ts";
 import { bundledClassTable } from "../rating/classTable.ts";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import { SHIPMENT_LOOKUP_MS, SHIPMENT_SPAN_DAYS, shipmentAround } from "./shipmentAround.ts";
 

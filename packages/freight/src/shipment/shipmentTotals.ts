@@ -1,4 +1,4 @@
-import Big from "big.js";
+import { Big } from "big.js";
 import { bandOf, type ClassTable } from "../rating/classTable.ts";
 import { exactCubicInches, pooledDensityPcf } from "../rating/density.ts";
 import type { Load, Rating } from "../rating/rateFreight.ts";

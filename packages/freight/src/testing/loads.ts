@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import type { Load } from "../rating/rateFreight.ts";
 
 /** One piece of the given inches and pounds. */

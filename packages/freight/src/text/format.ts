@@ -1,4 +1,4 @@
-import Big from "big.js";
+import { Big } from "big.js";
 import { isWithinLimits } from "../limits.ts";
 import { withoutFloatNoise } from "../floatNoise.ts";
 import {

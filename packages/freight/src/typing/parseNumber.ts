@@ -1,4 +1,4 @@
-import Big from "big.js";
+import { Big } from "big.js";
 
 /** The decimal mark of the phone's region. */
 export type DecimalMark = "." | ",";

@@ -1,4 +1,4 @@
-import Big from "big.js";
+import { Big } from "big.js";
 import { MAX_SIDE_IN, MAX_WEIGHT_LB, MIN_SIDE_IN, MIN_WEIGHT_LB } from "../limits.ts";
 import { groupThousands, shownAmount } from "../text/format.ts";
 import { measureOf, type Unit } from "../units.ts";

@@ -1,4 +1,4 @@
-import Big from "big.js";
+import { Big } from "big.js";
 import { INCHES_PER_FOOT, STORED_PER_UNIT, type Measure } from "../units.ts";
 
 /** A unit that people write after an amount, whatever the field is set to. */
