@@ -36,7 +36,13 @@ export function createLocalProvider({ title, issuer, client, spellFlag }: Role):
     jwks: { keys: [privateKey.export({ format: "jwk" })] },
     cookies: { keys: [randomUUID()] },
     ttl: Object.fromEntries(LIFETIME_NAMES.map((name) => [name, LIFETIME_SECONDS])),
-    features: { devInteractions: { enabled: false }, revocation: { enabled: true } },
+    features: {
+      devInteractions: { enabled: false },
+      revocation: {
+        enabled: true,
+        allowedPolicy: (_context, app, token) => token.clientId === app.clientId,
+      },
+    },
     interactions: { policy, url: (_context, { uid }) => `${issuer}/login/${uid}` },
     issueRefreshToken: (_context, app) => app.grantTypeAllowed("refresh_token"),
     expiresWithSession: () => false,

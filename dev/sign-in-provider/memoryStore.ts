@@ -1,6 +1,6 @@
 import type { Adapter, AdapterPayload } from "oidc-provider";
 
-/** Keeps one kind of the provider's data. The built-in store would be shared by both providers. */
+/** Keeps one kind of the provider's data. The built-in store prints a warning at every start. */
 export function memoryStore(): Adapter {
   const entries = new Map<string, AdapterPayload>();
 

@@ -33,6 +33,7 @@ export async function startRealServer({ settings = {}, withProviders = false }: 
     ...signInHelpers(surroundings, url),
     url,
     providers,
+    backend: api.backend,
     /** Moves the server's clock on: tokens and codes expire, limits lapse, purges fall due. */
     advanceClock(ms: number): void {
       clockAheadMs += ms;
