@@ -1,0 +1,34 @@
+import expoPreset from "jest-expo/jest-preset.js";
+
+const [untransformed, ...alsoUntransformed] = expoPreset.transformIgnorePatterns;
+
+/** Screen tests run the app's real routes under React Native's own Jest set-up. */
+function project(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/apps/mobile/src", "<rootDir>/test"],
+    testMatch,
+    setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+    setupFilesAfterEnv: ["<rootDir>/test/phone/setup.ts"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/apps/mobile/src/$1" },
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "metro", platform } },
+      ],
+    },
+    transformIgnorePatterns: [
+      untransformed.replace("(?!(", "(?!(victory|pretendard|p-[a-z]+/|"),
+      ...alsoUntransformed,
+    ],
+  };
+}
+
+export default {
+  testTimeout: 120_000,
+  projects: [
+    project("ios", ["<rootDir>/test/**/*.test.tsx"]),
+    project("android", ["<rootDir>/test/acceptance/*.test.tsx"]),
+  ],
+};

@@ -1,0 +1,25 @@
+import { fileURLToPath } from "node:url";
+import { configDefaults, defineConfig } from "vitest/config";
+
+export default defineConfig({
+  resolve: { alias: { "@": fileURLToPath(new URL("apps/mobile/src", import.meta.url)) } },
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: "logic",
+          include: ["**/*.test.ts"],
+          exclude: [...configDefaults.exclude, "test/browser/**"],
+          setupFiles: ["test/support/seedProperties.ts"],
+        },
+      },
+      {
+        extends: true,
+        test: { name: "browser", include: ["test/browser/*.test.ts"] },
+      },
+    ],
+  },
+});
