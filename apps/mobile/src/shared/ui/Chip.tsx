@@ -1,0 +1,63 @@
+import { radius, size, space, stroke } from "@cubeslip/design-tokens";
+import type { PropsWithChildren } from "react";
+import { Pressable, View } from "react-native";
+import { stylesFor } from "@/shared/theme";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+interface Props {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  icon?: IconName;
+}
+
+export function Chip({ label, selected, onPress, icon }: Props) {
+  const styles = useStyles();
+  const ink = selected ? "card" : "secondary";
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-selected={selected}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.chip,
+        selected && styles.selected,
+        pressed && (selected ? styles.selectedPressed : styles.pressed),
+      ]}
+    >
+      {icon && <Icon name={icon} color={ink} size="smallIcon" />}
+      <Text variant="detail" weight="semibold" color={ink} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function ChipGroup({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  return <View style={styles.group}>{children}</View>;
+}
+
+const useStyles = stylesFor((colors) => ({
+  group: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  chip: {
+    minHeight: size.target,
+    minWidth: size.largeTarget,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    borderWidth: stroke.hairline,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  label: { flexShrink: 1 },
+  pressed: { backgroundColor: colors.pressed },
+  selected: { borderColor: colors.text, backgroundColor: colors.text },
+  selectedPressed: { backgroundColor: colors.secondary },
+}));

@@ -1,0 +1,45 @@
+import { space } from "@cubeslip/design-tokens";
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { useColors } from "@/shared/theme";
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+
+interface Props<Data> {
+  query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data, or else its loading or error state. */
+export function Loaded<Data>({ query, children }: Props<Data>) {
+  if (query.isError) return <ErrorState onRetry={query.refetch} />;
+  if (query.data === undefined) return <LoadingState />;
+  return children(query.data);
+}
+
+export function LoadingState() {
+  const colors = useColors();
+  return (
+    <ActivityIndicator
+      aria-label="Loading"
+      size="large"
+      color={colors.accent}
+      style={styles.spinner}
+    />
+  );
+}
+
+export function ErrorState({ onRetry }: { onRetry: () => unknown }) {
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title="Something went wrong"
+      message="This could not be shown. Your saved measurements are not affected."
+    >
+      <Button label="Retry" kind="secondary" onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: space.xxl } });

@@ -1,0 +1,17 @@
+export { Badge } from "./Badge";
+export { Banner } from "./Banner";
+export { BrandMark } from "./BrandMark";
+export { Button } from "./Button";
+export { Card } from "./Card";
+export { Chip, ChipGroup } from "./Chip";
+export { EmptyState } from "./EmptyState";
+export { Icon, type IconName } from "./Icon";
+export { IconButton } from "./IconButton";
+export { ErrorState, Loaded, LoadingState } from "./Loaded";
+export { ReceiptLine } from "./ReceiptLine";
+export { Segments } from "./Segments";
+export { Sheet } from "./Sheet";
+export { SummaryCard } from "./SummaryCard";
+export { Text } from "./Text";
+export { TextField } from "./TextField";
+export { useAnnouncement } from "./useAnnouncement";
