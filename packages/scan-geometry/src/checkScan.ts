@@ -1,17 +1,19 @@
-import { CORNER_WORDS } from "./fit/advice.ts";
-import { placedMarks } from "./fit/corners.ts";
+import { CORNER_WORDS } from "./cornerWords.ts";
+import { LEVELS, placedMarks, UPRIGHTS } from "./fit/corners.ts";
 import {
   FLOOR_MARKS,
   SHEET_MARKS,
   TOP_MARKS,
   type MarkName,
   type Marks,
+  type Pixel,
   type Scale,
   type ScanCase,
 } from "./scanCase.ts";
+import { tiltOf } from "./space/camera.ts";
 import { isInPicture, offLinePx, pxPerPoint } from "./space/picture.ts";
 
-/** Marks closer than this, to each other or to a line, cannot be told apart by a finger. */
+/** A finger cannot place a mark this close to a line and mean it to be off the line. */
 const FINEST_PT = 1;
 /** Three floor corners and one top corner are the least that fix a box. */
 const FEWEST_MARKS = 4;
@@ -65,28 +67,31 @@ function faultInPlaces({ marks, image }: ScanCase): string | null {
   return `The mark for the ${CORNER_WORDS[outside.name]} is not in the picture. Place it again, or skip it.`;
 }
 
-function faultInOrder({ marks, image }: ScanCase): string | null {
-  const [left, near, right] = placedMarks(marks, FLOOR_MARKS);
-  const runsBackwards = (axis: 0 | 1, first: MarkName, second: MarkName) =>
-    (marks[first]?.[axis] ?? -Infinity) >= (marks[second]?.[axis] ?? Infinity);
+function faultInOrder({ marks, image, gravity }: ScanCase): string | null {
+  const roll = gravity ? tiltOf(gravity).roll : 0;
+  const rightwards = { x: Math.cos(roll), y: -Math.sin(roll) };
+  const downwards = { x: Math.sin(roll), y: Math.cos(roll) };
+  const runsAgainst = (way: Pixel, first: MarkName, second: MarkName) => {
+    const [from, to] = placedMarks(marks, [first, second]);
+    return from && to && (to.x - from.x) * way.x + (to.y - from.y) * way.y <= 0;
+  };
 
+  const [left, near, right] = placedMarks(marks, FLOOR_MARKS);
   const bendPx = left && near && right ? offLinePx(near, left, right) : Infinity;
   if (Math.abs(bendPx) < FINEST_PT * pxPerPoint(image)) {
     return "The floor marks lie on one line. Stand off a corner, so that two sides show, and mark them again.";
   }
-  if (LEVELS.some((level) => runsBackwards(0, `${level}Left`, `${level}Right`))) {
+  if (LEVELS.some((level) => runsAgainst(rightwards, `${level}Left`, `${level}Right`))) {
     return "The left and right marks are crossed. Drag each onto its own corner.";
   }
   if (bendPx < 0) {
     return "The near floor mark is behind the other two. Drag it onto the corner closest to you.";
   }
-  if (EDGES.some((edge) => runsBackwards(1, `top${edge}`, `floor${edge}`))) {
+  if (UPRIGHTS.some((edge) => runsAgainst(downwards, `top${edge}`, `floor${edge}`))) {
     return "A top mark is not above its floor mark. Drag each onto its own corner.";
   }
   return null;
 }
-const LEVELS = ["floor", "deck", "top"] as const;
-const EDGES = ["Left", "Near", "Right"] as const;
 
 function faultInSheet({ marks, image, scale }: ScanCase): string | null {
   if (scale.kind !== "sheet") return null;

@@ -1,22 +1,21 @@
 import { faultIn, missingMarks, usablePartOf } from "./checkScan.ts";
-import { advise } from "./fit/advice.ts";
+import { advise } from "./fit/advise.ts";
+import { conclude } from "./fit/conclude.ts";
 import { expectedMarks, type ExpectedMarks } from "./fit/expectedMarks.ts";
 import { explain } from "./fit/explain.ts";
-import { NO_BOX_FITS, reasonToRefuse } from "./fit/judge.ts";
-import { measure } from "./fit/measure.ts";
 import { refine, type Explanation } from "./fit/refine.ts";
-import { fixedDeviates, sample } from "./fit/sample.ts";
+import { FULL_SAMPLE_COUNT } from "./fit/sample.ts";
 import { boundsOf, cameraOf } from "./fit/scene.ts";
 import type { PhoneHeightSample } from "./learnPhoneHeight.ts";
-import { CONFIDENT, type Reading, type Refusal } from "./reading.ts";
+import { hasLoad } from "./questions/load.ts";
+import { CONFIDENT, SIDES, type Reading, type Refusal } from "./reading.ts";
 import type { ScanCase } from "./scanCase.ts";
 import { lengthSideOf, outlineOf } from "./space/box.ts";
 
-/** 600 samples put a confidence within about 0.02. */
-const FULL_DEVIATES = fixedDeviates(300);
-const DRAG_DEVIATES = FULL_DEVIATES.slice(0, 80);
-/** As many as fit in a frame. */
-const DRAG_EXPLANATIONS = 5;
+/** Something that no explanation allows for can always be wrong. */
+const HIGHEST_CONFIDENCE = 0.99;
+/** As much as fits in half a frame. */
+const DRAG = { explanations: 5, sampleCount: 120 };
 
 export type Fit = Reading & {
   /** Where the fit expects each corner that is not marked yet. These are offers, not evidence. */
@@ -32,7 +31,7 @@ export function fitScan(given: ScanCase): Fit | Refusal {
   const scan = usablePartOf(given);
   const refused = faultIn(scan) ?? missingMarks(scan.marks);
   if (refused) return { refused };
-  const fit = readFit(scan, explain(scan), FULL_DEVIATES, 1);
+  const fit = readFit(scan, explain(scan), FULL_SAMPLE_COUNT, HIGHEST_CONFIDENCE);
   if ("refused" in fit) return fit;
   return { ...fit, basis: { ...fit.basis, highestConfidence: fit.confidence } };
 }
@@ -48,30 +47,27 @@ export function refitScan(given: ScanCase, previous: Fit): Fit | Refusal {
   const refused = faultIn(scan) ?? missingMarks(scan.marks);
   if (refused) return { refused };
   const followed = explanations
-    .map(({ assumed, scene }) => refine(scan, assumed, scene))
-    .filter(({ logWeight }) => Number.isFinite(logWeight))
+    .flatMap(({ assumed, scene }) => refine(scan, assumed, scene) ?? [])
     .sort((a, b) => b.logWeight - a.logWeight);
-  return readFit(scan, followed, DRAG_DEVIATES, highestConfidence);
+  return readFit(scan, followed, DRAG.sampleCount, highestConfidence);
 }
 
 /** All of a scan that a drag leaves alone. */
-function settingOf({ handlingUnit, image, focalPx, gravity, scale }: ScanCase): string {
-  return JSON.stringify([handlingUnit, image.widthPx, image.heightPx, focalPx, gravity, scale]);
+function settingOf(scan: ScanCase): string {
+  const { image, focalPx, gravity, scale } = scan;
+  return JSON.stringify([image.widthPx, image.heightPx, focalPx, gravity, scale, hasLoad(scan)]);
 }
 
 function readFit(
   scan: ScanCase,
   explanations: Explanation[],
-  deviates: number[][],
+  sampleCount: number,
   highestConfidence: number,
 ): Fit | Refusal {
-  const [best] = explanations;
-  if (!best) return { refused: NO_BOX_FITS };
-  const samples = sample(explanations, deviates);
-  const measured = measure(samples, scan.scale);
-  const refused = reasonToRefuse(scan, best, samples, measured);
-  if (refused) return { refused };
+  const findings = conclude(scan, explanations, SIDES, sampleCount);
+  if ("refused" in findings) return findings;
 
+  const { best, measured } = findings;
   const confidence = Math.min(measured.confidence, highestConfidence);
   const bounds = boundsOf(best.scene);
   const expected = expectedMarks(scan, best);
@@ -83,12 +79,12 @@ function readFit(
     confidence,
     lengthSide: lengthSideOf(bounds),
     outline: outlineOf(cameraOf(best.scene, scan.image), bounds),
-    advice: confidence < CONFIDENT ? advise(scan, samples, measured, expected) : null,
+    advice: confidence < CONFIDENT ? advise(scan, findings, expected) : null,
     expectedMarks: expected,
     phoneHeight: { ...measured.phone, confidence, scaleKind: scan.scale.kind },
     basis: {
       setting: settingOf(scan),
-      explanations: explanations.slice(0, DRAG_EXPLANATIONS),
+      explanations: explanations.slice(0, DRAG.explanations),
       highestConfidence,
     },
   };

@@ -1,9 +1,9 @@
+export { CORNER_WORDS } from "./cornerWords.ts";
 export { crossCheck } from "./enclosure/crossCheck.ts";
 export type { Enclosure } from "./enclosure/enclosure.ts";
 export { FACES, type Face } from "./enclosure/faces.ts";
 export { pullFace } from "./enclosure/pullFace.ts";
 export { startEnclosure } from "./enclosure/startEnclosure.ts";
-export { CORNER_WORDS } from "./fit/advice.ts";
 export type { ExpectedMark, ExpectedMarks } from "./fit/expectedMarks.ts";
 export { fitScan, refitScan, type Fit } from "./fitScan.ts";
 export { floorGrid, type GridLine } from "./floorGrid.ts";

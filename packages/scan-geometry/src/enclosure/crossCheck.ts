@@ -1,4 +1,4 @@
-import { GUESSED_HEIGHT_ADVICE } from "../fit/advice.ts";
+import { GUESSED_HEIGHT_ADVICE } from "../fit/advise.ts";
 import { isGuessed } from "../fit/measure.ts";
 import {
   bySide,

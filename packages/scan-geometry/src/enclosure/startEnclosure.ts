@@ -1,8 +1,7 @@
 import { faultIn, usablePartOf } from "../checkScan.ts";
+import { conclude } from "../fit/conclude.ts";
 import { explain } from "../fit/explain.ts";
-import { NO_BOX_FITS, reasonToRefuse } from "../fit/judge.ts";
-import { measure } from "../fit/measure.ts";
-import { fixedDeviates, sample } from "../fit/sample.ts";
+import { FULL_SAMPLE_COUNT } from "../fit/sample.ts";
 import { cameraOf } from "../fit/scene.ts";
 import { SPREADS_PER_MARGIN, type Refusal } from "../reading.ts";
 import { DECK_MARKS, FLOOR_MARKS, TOP_MARKS, type ScanCase } from "../scanCase.ts";
@@ -20,14 +19,10 @@ export function startEnclosure(given: ScanCase): Enclosure | Refusal {
   const fault = faultIn(scan) ?? missingFooting(scan);
   if (fault) return { refused: fault };
 
-  const explanations = explain(scan);
-  const [best] = explanations;
-  if (!best) return { refused: NO_BOX_FITS };
-  const samples = sample(explanations, fixedDeviates(300));
-  const measured = measure(samples, scan.scale);
-  const refused = reasonToRefuse(scan, best, samples, measured, ["length", "width"]);
-  if (refused) return { refused };
+  const findings = conclude(scan, explain(scan), ["length", "width"], FULL_SAMPLE_COUNT);
+  if ("refused" in findings) return findings;
 
+  const { best, measured } = findings;
   const { sizesIn, marginIn, phone } = measured;
   const [left, right] =
     best.scene.logLeft >= best.scene.logRight
@@ -46,12 +41,12 @@ export function startEnclosure(given: ScanCase): Enclosure | Refusal {
   );
 }
 
-/** Only the footprint is fitted, so nothing may be added to it for an overhang. */
+/** Only the footprint is fitted. On a pallet it is exactly the pallet's until a side is pulled. */
 function floorPartOf(scan: ScanCase): ScanCase {
   const marks = { ...scan.marks };
   [...TOP_MARKS, ...DECK_MARKS].forEach((name) => delete marks[name]);
   const scale = scan.scale.kind === "pallet" ? { ...scan.scale, loadWithin: true } : scan.scale;
-  return { ...scan, handlingUnit: "other", marks, scale };
+  return { ...scan, marks, scale };
 }
 
 function missingFooting({ marks, scale }: ScanCase): string | null {

@@ -2,8 +2,12 @@ import { MARK_NAMES, type MarkName, type Marks, type Pixel } from "../scanCase.t
 import type { Vector } from "../space/vector.ts";
 import type { Scene, Unknown } from "./scene.ts";
 
+/** A mark's name joins a level to one of the three upright edges in view. */
+export const LEVELS = ["floor", "deck", "top"] as const;
+export const UPRIGHTS = ["Left", "Near", "Right"] as const;
+
 /** `left` and `right` say whether the corner lies at the far end of that edge. */
-export type UnitCorner = { level: "floor" | "deck" | "top"; left: boolean; right: boolean };
+type UnitCorner = { level: (typeof LEVELS)[number]; left: boolean; right: boolean };
 /** `along` and `across` are shares of the sheet's first and second side, from its centre. */
 type SheetCorner = { level: "sheet"; along: number; across: number };
 

@@ -5,14 +5,18 @@ import { firstGuess } from "./firstGuess.ts";
 import { refine, type Explanation } from "./refine.ts";
 import type { Scene } from "./scene.ts";
 
-/** Bounds the time of the worst scans. Most need under half as many. */
-const MOST_TRIES = 80;
+/** Bounds the time of the worst scans. A usual one needs about half as many. */
+const MOST_TRIES = 64;
 /** A change that promises less than this share of the best weight cannot move a 95% margin. */
 const LEAST_PROMISE = 0.02;
+/** An explanation with less than this share of the best weight would not get one sample. */
+const LEAST_SHARE = 0.001;
 
-/** One answer to each question, and how much likelier it is beforehand than the one it came from. */
-type Change = { answers: Answer[]; odds: number };
-type Lead = { explanation: Explanation; changes: Change[] };
+/** Swaps one answer for another, which is `odds` times as likely before the marks are read. */
+type Change = { from: Answer; to: Answer; odds: number };
+
+/** An explanation, its answer to each question, and the changes not yet tried on it. */
+type Lead = { explanation: Explanation; answers: Answer[]; changes: Change[] };
 
 /**
  * The likely explanations of a scan, the likeliest first. The answers combine in thousands of
@@ -28,43 +32,49 @@ export function explain(scan: ScanCase): Explanation[] {
     const key = answers.map((answer) => allAnswers.indexOf(answer)).join();
     if (tried.has(key)) return;
     tried.add(key);
-    const explanation = refine(scan, assume(answers), start);
-    if (!Number.isFinite(explanation.logWeight)) return;
-    leads.push({ explanation, changes: singleChanges(answers, questions) });
+    const bestLogWeight = leads[0]?.explanation.logWeight ?? -Infinity;
+    const explanation = refine(scan, assume(answers), start, bestLogWeight + Math.log(LEAST_SHARE));
+    if (!explanation) return;
+    leads.push({ explanation, answers, changes: changesTo(answers, questions) });
     leads.sort((a, b) => b.explanation.logWeight - a.explanation.logWeight);
   }
 
   const usual = questions.map(([answer]) => answer);
   tryAnswers(usual, firstGuess(scan, assume(usual)));
-  while (tried.size < MOST_TRIES) {
-    const next = takeNextChange(leads);
-    if (!next) break;
-    tryAnswers(next.answers, next.start);
+
+  // Answers take turns, so that a rare one such as a stray mark is reached early.
+  const turns: Answer[] = [];
+  const longestWaiting = (a: Change, b: Change) =>
+    turns.lastIndexOf(b.to) < turns.lastIndexOf(a.to) ? b : a;
+  for (let open = openLead(leads); open && tried.size < MOST_TRIES; open = openLead(leads)) {
+    const { lead } = open;
+    const change = open.changes.reduce(longestWaiting);
+    turns.push(change.to);
+    lead.changes = lead.changes.filter((other) => other !== change);
+    const answers = lead.answers.map((answer) => (answer === change.from ? change.to : answer));
+    tryAnswers(answers, lead.explanation.scene);
   }
   return leads.map((lead) => lead.explanation);
 }
 
-function singleChanges(answers: Answer[], questions: Question[]): Change[] {
-  return answers.flatMap((given, index) =>
+function changesTo(answers: Answer[], questions: Question[]): Change[] {
+  return answers.flatMap((from, index) =>
     (questions[index] ?? [])
-      .filter((other) => other !== given)
-      .map((other) => ({
-        answers: answers.map((answer) => (answer === given ? other : answer)),
-        odds: other.chance / given.chance,
-      })),
+      .filter((to) => to !== from)
+      .map((to) => ({ from, to, odds: to.chance / from.chance })),
   );
 }
 
-/** Every change to the best lead is tried, however rare; to the others, only the promising. */
-function takeNextChange(leads: Lead[]): { answers: Answer[]; start: Scene } | null {
+/** The likeliest lead with changes worth a try: any to the best one, the promising to the rest. */
+function openLead(leads: Lead[]): { lead: Lead; changes: Change[] } | null {
   const [best] = leads;
   if (!best) return null;
   for (const lead of leads) {
     const share = Math.exp(lead.explanation.logWeight - best.explanation.logWeight);
-    const change = lead.changes.find(({ odds }) => lead === best || share * odds > LEAST_PROMISE);
-    if (!change) continue;
-    lead.changes = lead.changes.filter((other) => other !== change);
-    return { answers: change.answers, start: lead.explanation.scene };
+    const changes = lead.changes.filter(
+      ({ odds }) => lead === best || share * odds > LEAST_PROMISE,
+    );
+    if (changes.length > 0) return { lead, changes };
   }
   return null;
 }

@@ -8,7 +8,7 @@ import {
   type Attitude,
 } from "../space/camera.ts";
 import { distancePx } from "../space/picture.ts";
-import { cross } from "../space/vector.ts";
+import { cross, type Vector } from "../space/vector.ts";
 import { sum } from "../statistics.ts";
 import type { Assumptions } from "./assumptions.ts";
 import { CORNERS, placeCorner, placedMarks } from "./corners.ts";
@@ -23,8 +23,6 @@ const PITCHES_WITHOUT_GRAVITY_DEG = [0, 15, 30, 45, 60];
 const USUAL_SIDE = 0.7;
 const SHORTEST_SIDE = 0.02;
 const FAINT_PULL = 0.01;
-/** A ray this shallow meets the floor 20 phone heights away; a flatter one is treated alike. */
-const SHALLOWEST_DROP = 0.05;
 
 /** A rough scene to refine: the best of a few attitudes, each with the true box that suits it. */
 export function firstGuess(scan: ScanCase, assumed: Assumptions): Scene {
@@ -48,27 +46,26 @@ function boxSeenFrom(attitude: Attitude, scan: ScanCase, { beliefs }: Assumption
   const camera = placeCamera(scan.image, Math.exp(logFocal), { x: 0, y: 0, z: 1 }, attitude);
   const errors = new LeastSquares(5);
   for (let column = 0; column < 5; column++) {
-    errors.add(-FAINT_PULL * USUAL_SIDE, [{ column, value: FAINT_PULL }]);
+    errors.addError(-FAINT_PULL * USUAL_SIDE, column, FAINT_PULL);
   }
   for (const mark of placedMarks(scan.marks)) {
     const corner = CORNERS[mark.name];
     if (corner.level === "sheet" || corner.level === "deck") continue;
     const ray = rayThrough(camera, mark);
-    for (const { x, y, z } of [cross(ray, camera.right), cross(ray, camera.down)]) {
-      const slopes = [
-        x,
-        y,
-        corner.right ? x : 0,
-        corner.left ? y : 0,
-        corner.level === "top" ? z : 0,
-      ];
-      errors.add(
-        -z,
-        slopes.map((value, column) => ({ column, value })),
-      );
-    }
+    const first = cross(ray, camera.right);
+    const second = cross(ray, camera.down);
+    const along = (axis: keyof Vector, column: number) => ({
+      column,
+      x: first[axis],
+      y: second[axis],
+    });
+    const slopes = [along("x", 0), along("y", 1)];
+    if (corner.right) slopes.push(along("x", 2));
+    if (corner.left) slopes.push(along("y", 3));
+    if (corner.level === "top") slopes.push(along("z", 4));
+    errors.addMiss(-first.z, -second.z, slopes);
   }
-  const [backX = 0, backY = 0, right = 0, left = 0, height = 0] = errors.solve().step;
+  const [backX = 0, backY = 0, right = 0, left = 0, height = 0] = errors.solve()?.step ?? [];
   const logSide = (side: number) => Math.log(Math.max(SHORTEST_SIDE, side));
   return {
     heading: attitude.heading,

@@ -1,64 +1,75 @@
 import { CholeskyDecomposition, Matrix } from "ml-matrix";
 
-/** How fast an error changes with the unknown in one column. */
-export type Slope = { column: number; value: number };
-
-/** Gathers errors that are linear in some unknowns, and finds the step that shrinks them most. */
-export class LeastSquares {
-  /** The sum of the squared errors. */
-  misfit = 0;
-  private readonly curvature: Matrix;
-  private readonly downhill: Matrix;
-
-  constructor(private readonly size: number) {
-    this.curvature = new Matrix(size, size);
-    this.downhill = new Matrix(size, 1);
-  }
-
-  add(error: number, slopes: readonly Slope[]): void {
-    const { curvature, downhill } = this;
-    this.misfit += error * error;
-    for (const { column: row, value } of slopes) {
-      downhill.set(row, 0, downhill.get(row, 0) - error * value);
-      for (const other of slopes) {
-        curvature.set(row, other.column, curvature.get(row, other.column) + value * other.value);
-      }
-    }
-  }
-
-  solve(): Solution {
-    const { size } = this;
-    for (let i = 0; i < size; i++)
-      for (let j = 0; j < i; j++) this.curvature.set(j, i, this.curvature.get(i, j));
-    const cholesky = new CholeskyDecomposition(this.curvature);
-    const factor = cholesky.lowerTriangularMatrix;
-    const step = cholesky.solve(this.downhill);
-    return {
-      step: step.to1DArray(),
-      gain: step.dot(this.downhill),
-      logVolume: -factor.diag().reduce((total, pivot) => total + Math.log(pivot), 0),
-      scatter(deviates) {
-        const first = size - deviates.length;
-        const offsets = [...deviates];
-        for (let row = size - 1; row >= first; row--) {
-          let rest = offsets[row - first] ?? 0;
-          for (let below = row + 1; below < size; below++) {
-            rest -= factor.get(below, row) * (offsets[below - first] ?? 0);
-          }
-          offsets[row - first] = rest / factor.get(row, row);
-        }
-        return offsets;
-      },
-    };
-  }
-}
+/** How fast the two parts of a miss change with the unknown in one column. */
+export type Slope = { column: number; x: number; y: number };
 
 export type Solution = {
   step: number[];
   /** How much of the misfit the step removes. */
   gain: number;
-  /** The logarithm of the room that the errors leave the unknowns. */
-  logVolume: number;
-  /** Turns standard normal deviates into a likely offset of as many of the last unknowns. */
-  scatter: (deviates: readonly number[]) => number[];
+  /** The lower Cholesky factor of the misfit's curvature: the larger, the surer the unknowns. */
+  sharpness: Matrix;
 };
+
+/** Gathers errors that are linear in some unknowns, and finds the step that shrinks them most. */
+export class LeastSquares {
+  /** The sum of the squared errors. */
+  misfit = 0;
+  private readonly size: number;
+  /** Row after row, filled only up to the diagonal since it is symmetric. */
+  private readonly curvature: Float64Array;
+  private readonly downhill: Float64Array;
+
+  constructor(size: number) {
+    this.size = size;
+    this.curvature = new Float64Array(size * size);
+    this.downhill = new Float64Array(size);
+  }
+
+  /** An error that depends on one unknown. */
+  addError(error: number, column: number, slope: number): void {
+    const { size, curvature, downhill } = this;
+    const cell = column * size + column;
+    this.misfit += error * error;
+    downhill[column] = (downhill[column] ?? 0) - error * slope;
+    curvature[cell] = (curvature[cell] ?? 0) + slope * slope;
+  }
+
+  /** A miss in a plane. Its slopes name only the unknowns that it depends on. */
+  addMiss(missX: number, missY: number, slopes: readonly Slope[]): void {
+    const { size, curvature, downhill } = this;
+    this.misfit += missX * missX + missY * missY;
+    for (const { column, x, y } of slopes) {
+      downhill[column] = (downhill[column] ?? 0) - missX * x - missY * y;
+      // The hottest loop of the fit: without a JIT, counting is twice as fast as for…of.
+      for (let index = 0; index < slopes.length; index++) {
+        const other = slopes[index];
+        if (!other || other.column > column) continue;
+        const cell = column * size + other.column;
+        curvature[cell] = (curvature[cell] ?? 0) + x * other.x + y * other.y;
+      }
+    }
+  }
+
+  /** Null when the errors do not fix every unknown, or are not numbers. */
+  solve(): Solution | null {
+    const { size } = this;
+    const curvature = new Matrix(size, size);
+    for (let row = 0; row < size; row++) {
+      for (let column = 0; column <= row; column++) {
+        const value = this.curvature[row * size + column] ?? 0;
+        if (!Number.isFinite(value)) return null;
+        curvature.set(row, column, value).set(column, row, value);
+      }
+    }
+    const cholesky = new CholeskyDecomposition(curvature);
+    if (!cholesky.isPositiveDefinite()) return null;
+    const downhill = Matrix.columnVector(this.downhill);
+    const step = cholesky.solve(downhill);
+    return {
+      step: step.to1DArray(),
+      gain: step.dot(downhill),
+      sharpness: cholesky.lowerTriangularMatrix,
+    };
+  }
+}

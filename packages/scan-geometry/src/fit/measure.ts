@@ -14,7 +14,7 @@ export type Measure = {
   confidence: number;
   phone: { heightIn: number; marginIn: number };
   /** The marks speak against the person's word that the load stays within its pallet. */
-  overhangDenied: boolean;
+  seemsToOverhang: boolean;
 };
 
 /** Reads sizes, margins and confidence off the samples. */
@@ -37,9 +37,9 @@ export function measure(samples: readonly Sample[], scale: Scale): Measure {
     sampled,
     (sizes) => footprintIsRight(sizes) && Math.abs(sizes.height - sizesIn.height) <= slackIn.height,
   );
-  const overhangDenied =
+  const seemsToOverhang =
     stated !== null && 1 - shareOf(sampled, footprintIsRight) > DOUBTFUL_OVERHANG;
-  const unchecked = overhangDenied || isGuessed(scale);
+  const unchecked = seemsToOverhang || isGuessed(scale);
 
   const phoneHeightsIn = samples.map(({ phoneHeightIn }) => phoneHeightIn);
   const heightIn = median(phoneHeightsIn);
@@ -48,7 +48,7 @@ export function measure(samples: readonly Sample[], scale: Scale): Measure {
     marginIn,
     confidence: unchecked ? Math.min(chance, UNCHECKED_CONFIDENCE) : chance,
     phone: { heightIn, marginIn: marginAround(heightIn, phoneHeightsIn) },
-    overhangDenied,
+    seemsToOverhang,
   };
 }
 

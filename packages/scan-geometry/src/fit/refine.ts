@@ -1,14 +1,15 @@
+import type { Matrix } from "ml-matrix";
 import type { ScanCase } from "../scanCase.ts";
-import { dot } from "../space/vector.ts";
 import { sum } from "../statistics.ts";
 import type { Assumptions } from "./assumptions.ts";
-import { LeastSquares, type Solution } from "./leastSquares.ts";
-import { markErrors, weighMarks } from "./markErrors.ts";
-import { cameraOf, UNKNOWNS, type Scene, type Unknown } from "./scene.ts";
+import { errorsAt } from "./errors.ts";
+import type { Solution } from "./leastSquares.ts";
+import { poseProblem, type Problem } from "./problem.ts";
+import { moveScene, type Scene, type Unknown } from "./scene.ts";
 
-/** A step that gains less is within the doubt that remains, so it is taken without a check. */
-const SETTLED_GAIN = 0.5;
-/** Sound assumptions settle in two to five steps; the rest are not worth more time. */
+/** A step that gains less is within one standard deviation, so it is taken without a check. */
+const SETTLED_GAIN = 1;
+/** Sound assumptions settle in one to five steps; the rest are not worth more time. */
 const MOST_STEPS = 12;
 const SHORTER_STEPS = [1, 1 / 3, 1 / 10, 1 / 50];
 
@@ -20,72 +21,69 @@ export type Explanation = {
   misfit: number;
   /** The logarithm of how likely these assumptions are, given the marks, up to a constant. */
   logWeight: number;
-  /** The fitted unknowns, and how they may vary together. */
+  /** The fitted unknowns, and how tightly they are fixed together. */
   unknowns: Unknown[];
-  scatter: Solution["scatter"];
+  sharpness: Matrix;
 };
 
-/** Gauss–Newton from `start`, shortening any step that makes the fit worse. */
-export function refine(scan: ScanCase, assumed: Assumptions, start: Scene): Explanation {
-  const marks = weighMarks(scan, assumed, start);
-  const beliefs = UNKNOWNS.flatMap((unknown) => {
-    const belief = assumed.beliefs[unknown];
-    return belief ? [{ unknown, mean: belief.mean, spread: belief.spread }] : [];
-  });
-  const unknowns = beliefs.map((belief) => belief.unknown);
+type Progress = { scene: Scene; misfit: number; next: Solution };
 
-  function errorsAt(scene: Scene): LeastSquares {
-    const errors = new LeastSquares(unknowns.length);
-    beliefs.forEach(({ unknown, mean, spread }, column) => {
-      errors.add((scene[unknown] - mean) / spread, [{ column, value: 1 / spread }]);
-    });
-    for (const miss of markErrors(marks, scene, cameraOf(scene, scan.image), assumed.sheet)) {
-      const across = [];
-      const down = [];
-      for (const motion of miss.motions) {
-        const column = unknowns.indexOf(motion.unknown);
-        if (column < 0) continue;
-        across.push({ column, value: dot(miss.acrossPerIn, motion) });
-        down.push({ column, value: dot(miss.downPerIn, motion) });
-      }
-      errors.add(miss.across, across);
-      errors.add(miss.down, down);
-    }
-    return errors;
-  }
+/**
+ * Gauss–Newton from `start`, shortening any step that makes the fit worse. Null when the numbers
+ * break down, or as soon as the weight plainly cannot reach `leastLogWeight`.
+ */
+export function refine(
+  scan: ScanCase,
+  assumed: Assumptions,
+  start: Scene,
+  leastLogWeight = -Infinity,
+): Explanation | null {
+  const problem = poseProblem(scan, assumed, start);
+  const logStake = Math.log(assumed.chance) - logRoomGiven(problem);
+  // Laplace's approximation: the fit's height, times the share of its room that it leaves open.
+  const logWeightAt = (misfit: number, { sharpness }: Solution) =>
+    logStake - misfit / 2 - sum(sharpness.diag().map(Math.log));
 
-  function improve(from: Scene, misfit: number, step: number[]) {
-    for (const share of SHORTER_STEPS) {
-      const scene = moveScene(from, unknowns, step, share);
-      const errors = errorsAt(scene);
-      if (errors.misfit < misfit) return { scene, misfit: errors.misfit, ...errors.solve() };
-    }
-    return null;
-  }
-
-  const first = errorsAt(start);
-  let best = { scene: start, misfit: first.misfit, ...first.solve() };
-  for (let steps = 0; steps < MOST_STEPS && best.gain > SETTLED_GAIN; steps++) {
-    const better = improve(best.scene, best.misfit, best.step);
+  let at = progressAt(start, problem, Infinity);
+  for (let steps = 0; at && at.next.gain > SETTLED_GAIN && steps < MOST_STEPS; steps++) {
+    if (logWeightAt(at.misfit - 2 * at.next.gain, at.next) < leastLogWeight) return null;
+    const better = improve(at, problem);
     if (!better) break;
-    best = better;
+    at = better;
   }
+  if (!at) return null;
 
-  const settled = best.gain <= SETTLED_GAIN;
-  const scene = settled ? moveScene(best.scene, unknowns, best.step, 1) : best.scene;
-  const misfit = settled ? best.misfit - best.gain : best.misfit;
-  // Laplace's approximation: a good fit counts for less the more room it was given.
-  const logRoomGiven =
-    sum(beliefs.map(({ spread }) => Math.log(spread))) +
-    sum(marks.map(({ errorPx }) => 2 * Math.log(errorPx)));
-  const logWeight = Math.log(assumed.chance) - misfit / 2 + best.logVolume - logRoomGiven;
-  return { assumed, scene, misfit, logWeight, unknowns, scatter: best.scatter };
+  const { step, gain, sharpness } = at.next;
+  const lastShare = gain <= SETTLED_GAIN ? 1 : 0;
+  const scene = moveScene(at.scene, problem.unknowns, step, lastShare);
+  const misfit = at.misfit - lastShare * gain;
+  const logWeight = logWeightAt(misfit, at.next);
+  return logWeight > leastLogWeight
+    ? { assumed, scene, misfit, logWeight, unknowns: problem.unknowns, sharpness }
+    : null;
 }
 
-export function moveScene(scene: Scene, unknowns: Unknown[], step: number[], share: number): Scene {
-  const moved = { ...scene };
-  unknowns.forEach((unknown, column) => {
-    moved[unknown] += share * (step[column] ?? 0);
-  });
-  return moved;
+function improve({ scene, misfit, next }: Progress, problem: Problem): Progress | null {
+  for (const share of SHORTER_STEPS) {
+    const better = progressAt(
+      moveScene(scene, problem.unknowns, next.step, share),
+      problem,
+      misfit,
+    );
+    if (better) return better;
+  }
+  return null;
+}
+
+function progressAt(scene: Scene, problem: Problem, misfitToBeat: number): Progress | null {
+  const errors = errorsAt(scene, problem);
+  const next = errors.misfit < misfitToBeat ? errors.solve() : null;
+  return next && { scene, misfit: errors.misfit, next };
+}
+
+function logRoomGiven({ beliefs, marks }: Problem): number {
+  return (
+    sum(beliefs.map(({ spread }) => Math.log(spread))) +
+    sum(marks.map(({ errorPx }) => 2 * Math.log(errorPx)))
+  );
 }

@@ -3,7 +3,7 @@ import type { Bounds } from "../space/box.ts";
 import { placeCamera, type Camera } from "../space/camera.ts";
 
 /** The unknowns that decide the unit's sizes. */
-export const SHAPE_UNKNOWNS = [
+const SHAPE_UNKNOWNS = [
   // How far the load reaches past each edge of its pallet, in inches; short of it when negative.
   "pastNearLeft",
   "pastNearRight",
@@ -42,6 +42,15 @@ export const EDGE_UNKNOWNS = { left: "logLeft", right: "logRight", height: "logH
 
 /** One guess at everything that made the picture. */
 export type Scene = Record<Unknown, number>;
+
+/** Takes `share` of a step that lists a change for each of `unknowns`. */
+export function moveScene(scene: Scene, unknowns: Unknown[], step: number[], share: number): Scene {
+  const moved = { ...scene };
+  unknowns.forEach((unknown, column) => {
+    moved[unknown] += share * (step[column] ?? 0);
+  });
+  return moved;
+}
 
 export function cameraOf(scene: Scene, image: ImageSize): Camera {
   const z = Math.exp(scene.logPhoneHeight);

@@ -39,19 +39,18 @@ function enlarge(scene: Scene, logFactor: number): Scene {
 function laySheet(scene: Scene, scan: ScanCase, sheet: SheetSides): Scene {
   const camera = cameraOf(scene, scan.image);
   const errors = new LeastSquares(4);
-  const add = (error: number, slopes: number[]) =>
-    errors.add(
-      error,
-      slopes.map((value, column) => ({ column, value })),
-    );
   for (const mark of placedMarks(scan.marks, SHEET_MARKS)) {
     const ray = rayThrough(camera, mark);
     const onFloor = plus(camera.position, times(ray, 1 / Math.max(SHALLOWEST_DROP, -ray.z)));
     const { x, y } = placeCorner(mark.name, scene, sheet).point;
-    add(-onFloor.x, [1, 0, x, -y]);
-    add(-onFloor.y, [0, 1, y, x]);
+    errors.addMiss(-onFloor.x, -onFloor.y, [
+      { column: 0, x: 1, y: 0 },
+      { column: 1, x: 0, y: 1 },
+      { column: 2, x, y },
+      { column: 3, x: -y, y: x },
+    ]);
   }
-  const [sheetX = 0, sheetY = 0, cos = 0, sin = 0] = errors.solve().step;
+  const [sheetX = 0, sheetY = 0, cos = 0, sin = 0] = errors.solve()?.step ?? [];
   const laid = { ...scene, sheetX, sheetY, sheetTurn: Math.atan2(sin, cos) };
   return enlarge(laid, -Math.log(Math.hypot(cos, sin)));
 }

@@ -1,5 +1,5 @@
 import { around, type Answer, type Question } from "../fit/assumptions.ts";
-import { DECK_MARKS, type ScanCase } from "../scanCase.ts";
+import { DECK_MARKS, TOP_MARKS, type ScanCase } from "../scanCase.ts";
 
 /** Cartons that were sized for the pallet. Each belief is inches past one of its edges. */
 const FLUSH = around(0, 0.4);
@@ -16,9 +16,9 @@ const UNRELATED = around(0, 10);
 
 /** Whether the top marks are on a load that need not match the floor marks beneath it. */
 export function hasLoad({ handlingUnit, scale, marks }: ScanCase): boolean {
-  return (
-    handlingUnit === "pallet" || scale.kind === "pallet" || DECK_MARKS.some((name) => marks[name])
-  );
+  const onPallet =
+    handlingUnit === "pallet" || scale.kind === "pallet" || DECK_MARKS.some((name) => marks[name]);
+  return onPallet && TOP_MARKS.some((name) => marks[name]);
 }
 
 /** How closely does the load follow its pallet? Saying that it stays within can be a mistake. */

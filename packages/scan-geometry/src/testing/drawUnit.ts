@@ -1,6 +1,7 @@
+import { LEVELS, UPRIGHTS } from "../fit/corners.ts";
+import type { BySide } from "../reading.ts";
 import type { MarkName } from "../scanCase.ts";
 import { sizesOf } from "../space/box.ts";
-import type { BySide } from "../reading.ts";
 import { DEGREE } from "../space/camera.ts";
 import type { Vector } from "../space/vector.ts";
 import type { Dice } from "./dice.ts";
@@ -96,9 +97,8 @@ function mapRing(ring: Ring, move: (corner: Vector) => Vector): Ring {
 
 function unitOf(edges: BoxEdges, rings: { floor: Ring; deck?: Ring; top: Ring }): Unit {
   const corners: Unit["corners"] = { topFar: rings.top.Far };
-  for (const level of ["floor", "deck", "top"] as const) {
-    for (const edge of ["Left", "Near", "Right"] as const)
-      corners[`${level}${edge}`] = rings[level]?.[edge];
+  for (const level of LEVELS) {
+    for (const edge of UPRIGHTS) corners[`${level}${edge}`] = rings[level]?.[edge];
   }
   const all = Object.values(rings).flatMap((ring) => Object.values(ring));
   const xs = all.map(({ x }) => x);

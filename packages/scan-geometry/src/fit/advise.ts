@@ -1,31 +1,15 @@
-import { FLOOR_MARKS, TOP_MARKS, DECK_MARKS, type MarkName, type ScanCase } from "../scanCase.ts";
+import { CORNER_WORDS } from "../cornerWords.ts";
+import { DECK_MARKS, FLOOR_MARKS, TOP_MARKS, type ScanCase } from "../scanCase.ts";
 import { shareOf } from "../statistics.ts";
 import { placedMarks } from "./corners.ts";
 import type { ExpectedMarks } from "./expectedMarks.ts";
-import { isGuessed, type Measure } from "./measure.ts";
-import type { Sample } from "./sample.ts";
+import { SEEMS_TO_OVERHANG, type Findings } from "./judge.ts";
+import { isGuessed } from "./measure.ts";
 
 /** A suspicion this strong is worth the person's time. */
 const WORTH_CHECKING = 0.2;
 /** Marks that span less of the picture than this leave much of its sharpness unused. */
 const SMALL_IN_PICTURE = 0.4;
-
-export const CORNER_WORDS: Record<MarkName, string> = {
-  floorLeft: "left floor corner",
-  floorNear: "near floor corner",
-  floorRight: "right floor corner",
-  topLeft: "left top corner",
-  topNear: "near top corner",
-  topRight: "right top corner",
-  topFar: "far top corner",
-  deckLeft: "left deck corner",
-  deckNear: "near deck corner",
-  deckRight: "right deck corner",
-  sheet1: "sheet's first corner",
-  sheet2: "sheet's second corner",
-  sheet3: "sheet's third corner",
-  sheet4: "sheet's fourth corner",
-};
 
 export const GUESSED_HEIGHT_ADVICE =
   "Your phone's height is only a guess so far. Use a pallet, a sheet or a known edge as the scale.";
@@ -33,8 +17,7 @@ export const GUESSED_HEIGHT_ADVICE =
 /** The one thing most likely to make a doubtful scan confident. */
 export function advise(
   scan: ScanCase,
-  samples: readonly Sample[],
-  measured: Measure,
+  { samples, measured }: Findings,
   expected: ExpectedMarks,
 ): string {
   if (isGuessed(scan.scale)) return GUESSED_HEIGHT_ADVICE;
@@ -45,9 +28,7 @@ export function advise(
     ({ name }) => shareOf(samples, ({ assumed }) => assumed.strayMark === name) > WORTH_CHECKING,
   );
   if (stray) return `Check the mark on the ${CORNER_WORDS[stray.name]}.`;
-  if (measured.overhangDenied) {
-    return "The load seems to overhang. Check that it really stays within its pallet.";
-  }
+  if (measured.seemsToOverhang) return SEEMS_TO_OVERHANG;
   const unmarked = [...FLOOR_MARKS, ...TOP_MARKS, ...DECK_MARKS].find(
     (name) => expected[name]?.visible,
   );
