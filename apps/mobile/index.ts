@@ -1,0 +1,6 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { expoServices } from "@/expo-services";
+import { createApp } from "@/shell/createApp";
+
+registerRootComponent(createApp(expoServices));

@@ -1,0 +1,47 @@
+import type { Measurement } from "@cubeslip/freight";
+import { nextUpdatedAt } from "@/shared/lib/nextUpdatedAt";
+import type { Database, Reader } from "@/shared/storage";
+import {
+  fromRow,
+  putMeasurements,
+  ROW_COLUMNS,
+  type MeasurementRow,
+  type StoredMeasurement,
+} from "./measurementRow";
+
+/** Finds a deleted measurement too. */
+export async function findMeasurement(db: Reader, id: string): Promise<StoredMeasurement | null> {
+  const [row] = await db.all<MeasurementRow>(
+    `SELECT ${ROW_COLUMNS} FROM measurements WHERE id = ?`,
+    [id],
+  );
+  return row ? fromRow(row) : null;
+}
+
+/** Stores a new or edited measurement and queues it for sync. */
+export function saveMeasurement(
+  db: Database,
+  content: Omit<Measurement, "updatedAt" | "deleted">,
+  nowMs: number,
+): Promise<void> {
+  return db.write(["measurements", "unsent"], async (tx) => {
+    const stored = await findMeasurement(tx, content.id);
+    const updatedAt = nextUpdatedAt(stored?.updatedAt, nowMs);
+    await putMeasurements(tx, [{ ...content, updatedAt, deleted: false }], "pending");
+  });
+}
+
+/** Deletes a measurement or undoes that. Both are edits, so an undo beats a delete already sent. */
+export function setDeleted(
+  db: Database,
+  id: string,
+  deleted: boolean,
+  nowMs: number,
+): Promise<void> {
+  return db.write(["measurements", "unsent"], async (tx) => {
+    const stored = await findMeasurement(tx, id);
+    if (!stored) return;
+    const updatedAt = nextUpdatedAt(stored.updatedAt, nowMs);
+    await putMeasurements(tx, [{ ...stored, updatedAt, deleted }], "pending");
+  });
+}

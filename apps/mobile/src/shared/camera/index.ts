@@ -1,0 +1,2 @@
+export { CameraTroubleState } from "./CameraTroubleState";
+export { useCameraAccess } from "./useCameraAccess";

@@ -1,0 +1,45 @@
+import { Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useStore } from "zustand";
+import { createSessionStore } from "@/entities/session/model/sessionStore";
+import { SessionContext } from "@/entities/session/model/useSession";
+import { useDevice } from "@/shared/device";
+import { stylesFor } from "@/shared/theme";
+import { useBundledFonts } from "@/shared/theme/useBundledFonts";
+import { ErrorState } from "@/shared/ui";
+import { useStackOptions } from "./useStackOptions";
+
+/** Shows the signed-in or the signed-out group of routes. */
+export function RootStack() {
+  const styles = useStyles();
+  const { secrets } = useDevice();
+  const [sessions] = useState(() => createSessionStore(secrets));
+  const { status, session, restore } = useStore(sessions);
+  const fontsReady = useBundledFonts();
+  const stackOptions = useStackOptions();
+
+  useEffect(() => void restore(), [restore]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="auto" />
+      {fontsReady && status === "unreadable" && <ErrorState onRetry={restore} />}
+      {fontsReady && status === "ready" && (
+        <SessionContext value={sessions}>
+          <Stack screenOptions={stackOptions}>
+            <Stack.Protected guard={session !== null}>
+              <Stack.Screen name="(signed-in)" />
+            </Stack.Protected>
+            <Stack.Protected guard={session === null}>
+              <Stack.Screen name="(signed-out)/sign-in" />
+            </Stack.Protected>
+          </Stack>
+        </SessionContext>
+      )}
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({ root: { flex: 1, backgroundColor: colors.page } }));

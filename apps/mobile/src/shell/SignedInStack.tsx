@@ -1,0 +1,16 @@
+import { Stack } from "expo-router";
+import { useSignedInUser } from "@/entities/session/model/useSession";
+import { UserStorageProvider } from "./UserStorageProvider";
+import { useStackOptions } from "./useStackOptions";
+
+/** Keyed by the user, so that no state of one person's outlives their sign-in. */
+export function SignedInStack() {
+  const user = useSignedInUser();
+  const stackOptions = useStackOptions();
+  if (!user) return null;
+  return (
+    <UserStorageProvider key={user.id} userId={user.id}>
+      <Stack screenOptions={stackOptions} />
+    </UserStorageProvider>
+  );
+}

@@ -1,0 +1,48 @@
+import { randomBytes } from "node:crypto";
+import { useEffect, useImperativeHandle } from "react";
+import { View } from "react-native";
+
+/** Bytes that start and end as a JPEG does, and differ from call to call. */
+export function someJpeg() {
+  return new Uint8Array([0xff, 0xd8, 0xff, 0xe0, ...randomBytes(64), 0xff, 0xd9]);
+}
+
+/**
+ * A camera that a test steers through its fields. To show it a barcode:
+ * `fireEvent(screen.getByTestId("viewfinder"), "barcode", "123-456789")`.
+ */
+export function testCamera() {
+  const camera = {
+    allowed: true,
+    present: true,
+    picture: { widthPx: 1200, heightPx: 1600, focalLength35Mm: 26 },
+    /** Runs while the shutter is open. It may move the phone, or throw. */
+    duringCapture: async () => {},
+    isAllowed: async () => camera.allowed,
+    askToUse: async () => camera.allowed,
+    Viewfinder,
+  };
+
+  async function takePicture(onExposed) {
+    await camera.duringCapture();
+    onExposed?.();
+    const jpeg = someJpeg();
+    return {
+      ...camera.picture,
+      uri: "file:///still.jpg",
+      toSnapshot: async () => jpeg,
+      discard() {},
+    };
+  }
+
+  function Viewfinder({ ref, onReady, onUnavailable, ...props }) {
+    useImperativeHandle(ref, () => ({ takePicture }), []);
+    useEffect(
+      () => void (camera.present ? onReady?.() : onUnavailable()),
+      [onReady, onUnavailable],
+    );
+    return <View testID="viewfinder" {...props} />;
+  }
+
+  return camera;
+}
