@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { useSignedInUser } from "@/entities/session/model/useSession";
+import { DeletionProvider } from "@/features/delete-measurement/ui/DeletionProvider";
 import { UserStorageProvider } from "./UserStorageProvider";
 import { useStackOptions } from "./useStackOptions";
 
@@ -10,7 +11,9 @@ export function SignedInStack() {
   if (!user) return null;
   return (
     <UserStorageProvider key={user.id} userId={user.id}>
-      <Stack screenOptions={stackOptions} />
+      <DeletionProvider>
+        <Stack screenOptions={stackOptions} />
+      </DeletionProvider>
     </UserStorageProvider>
   );
 }

@@ -8,6 +8,12 @@ export const MIGRATIONS = [
     deleted INTEGER NOT NULL,
     syncState TEXT NOT NULL,
     syncError TEXT,
+    -- 'upload' or 'download', until the phone and the server both have the snapshot.
+    snapshotTransfer TEXT,
+    -- What sync must do next with this row, how often that has failed, and when to try again.
+    syncStep TEXT AS (iif(syncState = 'synced', snapshotTransfer, 'push')),
+    failures INTEGER NOT NULL DEFAULT 0,
+    retryAtMs INTEGER NOT NULL DEFAULT 0,
     -- The reference and the notes in the form that search compares.
     referenceKey TEXT NOT NULL,
     notesKey TEXT NOT NULL,
@@ -32,10 +38,17 @@ export const MIGRATIONS = [
     scanJson TEXT
   ) STRICT;
 
+  -- It holds all that search and the daily totals read, so that neither visits the table.
   CREATE INDEX measurementsByTime
-    ON measurements (createdAt, id, freightClass, cubicFeet, totalWeightLb) WHERE deleted = 0;
+    ON measurements (createdAt, id, cubicFeet, totalWeightLb, freightClass, referenceKey, notesKey)
+    WHERE deleted = 0;
   CREATE INDEX measurementsByClass ON measurements (freightClass, createdAt, id) WHERE deleted = 0;
   CREATE INDEX measurementsByReference ON measurements (referenceKey, createdAt) WHERE deleted = 0;
+
+  -- These two hold only unfinished rows, so a sync with nothing to do reads nothing.
+  CREATE INDEX syncQueue
+    ON measurements (syncStep, retryAtMs, createdAt DESC) WHERE syncStep IS NOT NULL;
+  CREATE INDEX snapshotsToDownload ON measurements (snapshotRef) WHERE syncStep = 'download';
 
   CREATE TABLE classTables (version TEXT PRIMARY KEY, json TEXT NOT NULL) STRICT;
 

@@ -1,0 +1,94 @@
+import { radius, size, space, stroke } from "@cubeslip/design-tokens";
+import type { HandlingUnit } from "@cubeslip/freight";
+import { router } from "expo-router";
+import { Pressable, View, type AccessibilityProps } from "react-native";
+import { SnapshotThumbnail } from "@/entities/snapshot/ui/SnapshotThumbnail";
+import { useToday } from "@/shared/lib/useToday";
+import { stylesFor } from "@/shared/theme";
+import { Badge, Text, type IconName } from "@/shared/ui";
+import { cardWords } from "../model/cardWords";
+import { isLowConfidence } from "../model/isLowConfidence";
+import type { StoredMeasurement } from "../model/measurementRow";
+import { SYNC_BADGES, SyncBadge } from "./SyncBadge";
+
+const LOW_CONFIDENCE = "Low confidence";
+
+const UNIT_ICONS: Record<HandlingUnit, IconName> = {
+  pallet: "layers-outline",
+  crate: "archive-outline",
+  carton: "cube-outline",
+  other: "shapes-outline",
+};
+
+interface Props extends Pick<AccessibilityProps, "accessibilityActions" | "onAccessibilityAction"> {
+  measurement: StoredMeasurement;
+}
+
+/** One measurement in a list. A tap opens its detail. */
+export function MeasurementCard({ measurement, ...screenReaderActions }: Props) {
+  const styles = useStyles();
+  const { id, freightClass, handlingUnit, notes, snapshotRef, syncState } = measurement;
+  const { title, sizes, load, density, time } = cardWords(measurement, useToday());
+  const doubt = isLowConfidence(measurement) && LOW_CONFIDENCE;
+  const spoken = [title, `class ${freightClass}`, doubt, density, sizes, load, time];
+  return (
+    <Pressable
+      {...screenReaderActions}
+      role="button"
+      aria-label={[...spoken, SYNC_BADGES[syncState].label, notes].filter(Boolean).join(", ")}
+      onPress={() => router.navigate(`/measurement/${id}`)}
+      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
+    >
+      <View style={styles.main}>
+        <SnapshotThumbnail snapshotRef={snapshotRef} fallbackIcon={UNIT_ICONS[handlingUnit]} />
+        <View style={styles.facts}>
+          <Text weight="semibold">{title}</Text>
+          <Text variant="detail" color="secondary">
+            {sizes}
+          </Text>
+          <Text variant="detail" color="secondary">
+            {load}
+          </Text>
+        </View>
+        <View style={styles.rating}>
+          <Text variant="caption" color="muted">
+            Class
+          </Text>
+          <Text variant="title">{freightClass}</Text>
+          <Text variant="caption" color="muted">
+            {density}
+          </Text>
+        </View>
+      </View>
+      {notes !== "" && (
+        <Text variant="detail" color="muted" numberOfLines={1}>
+          {notes}
+        </Text>
+      )}
+      <View style={styles.footer}>
+        <Text variant="caption" color="muted" style={styles.time}>
+          {time}
+        </Text>
+        {doubt && <Badge label={doubt} tone="warning" icon="warning-outline" />}
+        <SyncBadge state={syncState} />
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  card: {
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: stroke.hairline,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  main: { flexDirection: "row", gap: space.md },
+  facts: { flex: 1, minWidth: size.tile },
+  rating: { alignItems: "flex-end" },
+  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
+  time: { flexGrow: 1 },
+}));
