@@ -86,7 +86,7 @@ function signInHelpers({ db, mailbox }: Surroundings, url: string) {
 
   /** Lets a second phone ask for a code without waiting its minute. */
   async function forgetSignInLimits(): Promise<void> {
-    await db.query("DELETE FROM sign_in_counters");
+    await db.query("TRUNCATE sign_in_counters");
   }
 
   /** Signs in as a person would, by the emailed code. Each call is a new session. */

@@ -23,8 +23,7 @@ export async function readPage(db: Queryable, userId: string, after: number, lim
     `SELECT concat('[', string_agg(record::text, ','), ']') AS "recordsJson",
             count(*)::int AS size,
             coalesce(max(change_number), $2)::float8 AS "lastChangeNumber"
-     FROM (SELECT record, change_number FROM measurements
-           WHERE user_id = $1 AND change_number > $2 ORDER BY change_number LIMIT $3) AS page`,
+     FROM measurements_after($1, $2, $3)`,
     [userId, after, limit],
   );
   return onlyRow(rows);
