@@ -1,19 +1,28 @@
 import { Stack } from "expo-router";
-import { useSignedInUser } from "@/entities/session/model/useSession";
+import { useStore } from "zustand";
+import { LiveSessionContext, useSessionStore } from "@/entities/session/model/useSession";
 import { DeletionProvider } from "@/features/delete-measurement/ui/DeletionProvider";
+import { SyncProvider } from "@/features/sync/ui/SyncProvider";
+import { DraftProvider } from "./DraftProvider";
 import { UserStorageProvider } from "./UserStorageProvider";
 import { useStackOptions } from "./useStackOptions";
 
 /** Keyed by the user, so that no state of one person's outlives their sign-in. */
 export function SignedInStack() {
-  const user = useSignedInUser();
+  const { session } = useStore(useSessionStore());
   const stackOptions = useStackOptions();
-  if (!user) return null;
+  if (!session) return null;
   return (
-    <UserStorageProvider key={user.id} userId={user.id}>
-      <DeletionProvider>
-        <Stack screenOptions={stackOptions} />
-      </DeletionProvider>
-    </UserStorageProvider>
+    <LiveSessionContext key={session.user.id} value={session}>
+      <UserStorageProvider userId={session.user.id}>
+        <SyncProvider>
+          <DeletionProvider>
+            <DraftProvider>
+              <Stack screenOptions={stackOptions} />
+            </DraftProvider>
+          </DeletionProvider>
+        </SyncProvider>
+      </UserStorageProvider>
+    </LiveSessionContext>
   );
 }
