@@ -1,5 +1,5 @@
 import { bundledClassTable, type ClassTable } from "@cubeslip/freight";
-import { useStoredQuery, type Reader } from "@/shared/storage";
+import { useStoredQuery, type Database, type Reader } from "@/shared/storage";
 
 export interface ClassTables {
   /** Rates new measurements. */
@@ -16,6 +16,15 @@ export async function readClassTables(db: Reader): Promise<ClassTables> {
     newest: tables.reduce((newest, table) => (table.version > newest.version ? table : newest)),
     byVersion: new Map(tables.map((table) => [table.version, table])),
   };
+}
+
+export function addClassTable(db: Database, table: ClassTable): Promise<unknown> {
+  return db.write(["classTables"], (tx) =>
+    tx.run("REPLACE INTO classTables (version, json) VALUES (?, ?)", [
+      table.version,
+      JSON.stringify(table),
+    ]),
+  );
 }
 
 export function useClassTables() {

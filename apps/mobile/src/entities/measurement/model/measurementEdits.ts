@@ -8,8 +8,9 @@ import {
   type MeasurementRow,
   type StoredMeasurement,
 } from "./measurementRow";
+import { isPurged } from "./purgedMeasurement";
 
-/** Finds a deleted measurement too. */
+/** Finds a deleted measurement too, which after its purge has no content. */
 export async function findMeasurement(db: Reader, id: string): Promise<StoredMeasurement | null> {
   const [row] = await db.all<MeasurementRow>(
     `SELECT ${ROW_COLUMNS} FROM measurements WHERE id = ?`,
@@ -40,7 +41,7 @@ export function setDeleted(
 ): Promise<void> {
   return db.write(["measurements", "unsent"], async (tx) => {
     const stored = await findMeasurement(tx, id);
-    if (!stored) return;
+    if (!stored || isPurged(stored)) return;
     const updatedAt = nextUpdatedAt(stored.updatedAt, nowMs);
     await putMeasurements(tx, [{ ...stored, updatedAt, deleted }], "pending");
   });

@@ -57,15 +57,33 @@ const WRITTEN_COLUMNS = [
   "notesKey",
   "syncState",
 ];
-const ROW_PLACEHOLDERS = `(${WRITTEN_COLUMNS.map(() => "?").join()})`;
+const INSERTED_COLUMNS = [...WRITTEN_COLUMNS, "snapshotTransfer"];
+const ROW_PLACEHOLDERS = `(${INSERTED_COLUMNS.map(() => "?").join()})`;
 
-/** Writes up to 1,000 measurements over any that have their ids. */
+// A pulled record must not cancel an upload that is still owed, nor fetch its snapshot again when
+// it is only this phone's own edit coming back.
+const KEEPS_ITS_TRANSFER = `
+  excluded.snapshotTransfer = 'download' AND excluded.snapshotRef = snapshotRef AND NOT deleted
+  AND (snapshotTransfer = 'upload' OR excluded.updatedAt = updatedAt)`;
+
+const UNLESS_STORED_IS_NEWER = `
+  ON CONFLICT (id) DO UPDATE SET
+    ${WRITTEN_COLUMNS.map((column) => `${column} = excluded.${column}`).join()},
+    snapshotTransfer = iif(${KEEPS_ITS_TRANSFER}, snapshotTransfer, excluded.snapshotTransfer),
+    syncError = NULL, failures = 0, retryAtMs = 0
+  WHERE excluded.updatedAt >= updatedAt`;
+
+/**
+ * Writes up to 1,000 measurements: "pending" ones from this phone, or "synced" ones from the
+ * server. The higher `updatedAt` wins, and the one being written wins a tie.
+ */
 export async function putMeasurements(
   tx: Transaction,
   measurements: Measurement[],
   syncState: SyncState,
 ): Promise<void> {
   if (measurements.length === 0) return;
+  const snapshotTransfer = syncState === "synced" ? "download" : "upload";
   const values = measurements.flatMap((measurement): SqlValue[] => [
     ...PLAIN_FIELDS.map((field) => measurement[field]),
     Number(measurement.deleted),
@@ -73,7 +91,11 @@ export async function putMeasurements(
     searchKey(measurement.reference),
     searchKey(measurement.notes),
     syncState,
+    measurement.snapshotRef === null || measurement.deleted ? null : snapshotTransfer,
   ]);
   const rows = measurements.map(() => ROW_PLACEHOLDERS).join();
-  await tx.run(`REPLACE INTO measurements (${WRITTEN_COLUMNS.join()}) VALUES ${rows}`, values);
+  await tx.run(
+    `INSERT INTO measurements (${INSERTED_COLUMNS.join()}) VALUES ${rows} ${UNLESS_STORED_IS_NEWER}`,
+    values,
+  );
 }

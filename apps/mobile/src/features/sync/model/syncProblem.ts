@@ -1,0 +1,23 @@
+import { useStoredQuery, type Reader } from "@/shared/storage";
+import { useSyncFailure } from "./useSync";
+
+/** The reason that the server gave for one of the records that it did not take. */
+async function readRefusal(db: Reader): Promise<string | null> {
+  const [refused] = await db.all<{ syncError: string | null }>(
+    "SELECT syncError FROM measurements WHERE syncStep = 'push' ORDER BY retryAtMs DESC LIMIT 1",
+  );
+  return refused?.syncError ?? null;
+}
+
+/** What is keeping records from syncing, in words for the person. Null when nothing is. */
+export function useSyncProblem(): { isOffline: boolean; message: string } | null {
+  const failure = useSyncFailure();
+  const refusal = useStoredQuery(["measurements", "refusal"], readRefusal).data;
+
+  if (failure?.kind === "unreachable") {
+    return { isOffline: true, message: "Offline. Sync resumes when you reconnect." };
+  }
+  if (failure && failure.kind !== "signedOut")
+    return { isOffline: false, message: failure.message };
+  return refusal ? { isOffline: false, message: refusal } : null;
+}
