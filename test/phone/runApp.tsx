@@ -29,7 +29,7 @@ export async function startSignedIn({
   session = someSession(),
   measurements = [],
 } = {}) {
-  const sessions = createSessionStore(phone.secrets).getState();
+  const sessions = createSessionStore(phone).getState();
   await sessions.restore();
   await sessions.begin(session);
 

@@ -14,8 +14,8 @@ import { useStackOptions } from "./useStackOptions";
 /** Shows the signed-in or the signed-out group of routes. */
 export function RootStack() {
   const styles = useStyles();
-  const { secrets } = useDevice();
-  const [sessions] = useState(() => createSessionStore(secrets));
+  const device = useDevice();
+  const [sessions] = useState(() => createSessionStore(device));
   const { status, session, restore } = useStore(sessions);
   const fontsReady = useBundledFonts();
   const stackOptions = useStackOptions();

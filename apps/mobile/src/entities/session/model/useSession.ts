@@ -1,9 +1,15 @@
-import { useStore } from "zustand";
+import type { Http } from "@/shared/api";
 import { requiredContext } from "@/shared/lib/requiredContext";
-import type { Session, SessionStore } from "./sessionStore";
+import type { LiveSession } from "./liveSession";
+import type { SessionStore } from "./sessionStore";
 
 export const [SessionContext, useSessionStore] = requiredContext<SessionStore>("SessionContext");
 
-export function useSignedInUser(): Session["user"] | undefined {
-  return useStore(useSessionStore(), (state) => state.session?.user);
+/** Holds the session for the signed-in screens, which go when it ends. */
+export const [LiveSessionContext, useLiveSession] =
+  requiredContext<LiveSession>("LiveSessionContext");
+
+/** What the signed-in user's generated calls take as their last argument. */
+export function useUserHttp(): Http {
+  return useLiveSession().http;
 }
