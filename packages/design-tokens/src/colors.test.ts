@@ -14,7 +14,10 @@ const textPairs = [
   ...TONES.flatMap((tone) => pairs([tone, "text", "secondary"], [`${tone}Tint`])),
   ...pairs(["onAction"], ["action", "actionPressed"]),
   ...pairs(["onDestructive"], ["destructive", "destructivePressed"]),
-  ...pairs(["onSummary", "summaryLabel", "summaryFigure"], ["summary", "summaryTile"]),
+  ...pairs(
+    ["onSummary", "summaryLabel", "summaryFigure", "summaryWarning"],
+    ["summary", "summaryTile"],
+  ),
   ["muted", "disabled"],
   ["card", "text"],
   ["card", "secondary"],

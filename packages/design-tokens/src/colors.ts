@@ -13,6 +13,7 @@ const inBothSchemes = {
   summaryLabel: "#CBD5E1",
   /** Mint is legible on the summary card only. */
   summaryFigure: "#00E5A8",
+  summaryWarning: "#FBBF24",
   scrim: "#0B0F19B3",
 };
 

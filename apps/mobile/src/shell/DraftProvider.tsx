@@ -4,6 +4,7 @@ import { newDraft, type Draft } from "@/entities/draft/model/draft";
 import { createDraftStore, storedDraft } from "@/entities/draft/model/draftStore";
 import { DraftContext } from "@/entities/draft/model/useDraft";
 import { storedDefaults } from "@/entities/user-defaults/model/userDefaults";
+import { SavedNotice } from "@/features/edit-measurement/ui/SavedNotice";
 import { useDraftLifetime } from "@/features/start-measurement/model/useDraftLifetime";
 import { useDevice } from "@/shared/device";
 import { useDatabase } from "@/shared/storage";
@@ -25,5 +26,10 @@ function Drafts({ first, children }: PropsWithChildren<{ first: Draft }>) {
   const db = useDatabase();
   const [drafts] = useState(() => createDraftStore(db, first));
   useDraftLifetime(drafts);
-  return <DraftContext value={drafts}>{children}</DraftContext>;
+  return (
+    <DraftContext value={drafts}>
+      {children}
+      <SavedNotice />
+    </DraftContext>
+  );
 }

@@ -14,12 +14,17 @@ export type Rating = {
   freightClass: string;
 };
 
+/** The cube of all the pieces, which is known before their weight is. */
+export function cubicFeetOf({ lengthIn, widthIn, heightIn }: Sizes, pieces: number): number {
+  return (lengthIn * widthIn * heightIn * pieces) / CUBIC_INCHES_PER_CUBIC_FOOT;
+}
+
 /** Rates valid sizes and weight. The class is that of the density rounded half-up to 2 decimals. */
 export function rateFreight(load: Load, table: ClassTable): Rating {
-  const { lengthIn, widthIn, heightIn, pieces, weightLbPerPiece } = load;
+  const { pieces, weightLbPerPiece } = load;
   const densityPcf = pieceDensityPcf(load, weightLbPerPiece);
   return {
-    cubicFeet: (lengthIn * widthIn * heightIn * pieces) / CUBIC_INCHES_PER_CUBIC_FOOT,
+    cubicFeet: cubicFeetOf(load, pieces),
     totalWeightLb: Big(weightLbPerPiece).times(pieces).toNumber(),
     densityPcf,
     freightClass: bandOf(densityPcf, table).freightClass,

@@ -14,7 +14,9 @@ export interface DraftState {
   previous: Measurement | null;
   begin(draft: Draft, previous?: Measurement): void;
   change(edit: (fields: DraftFields) => DraftFields): void;
-  setPhase(phase: DraftState["phase"]): void;
+  setPhase(phase: "open" | "saving"): void;
+  /** Resolves once the stored copy is gone. */
+  close(): Promise<void>;
 }
 
 export function unsavedDraft({ draft, phase }: DraftState): Draft | null {
@@ -22,6 +24,8 @@ export function unsavedDraft({ draft, phase }: DraftState): Draft | null {
 }
 
 export function createDraftStore(db: Database, first: Draft) {
+  let lastWrite = Promise.resolve();
+
   const store = createStore<DraftState>((set, get) => ({
     draft: first,
     phase: "open",
@@ -32,13 +36,17 @@ export function createDraftStore(db: Database, first: Draft) {
       if (phase === "open") set({ draft: { ...draft, fields: edit(draft.fields) } });
     },
     setPhase: (phase) => set({ phase }),
+    close() {
+      set({ phase: "closed" });
+      return lastWrite;
+    },
   }));
 
   store.subscribe((state, before) => {
     const unsaved = unsavedDraft(state);
     if (unsaved === unsavedDraft(before)) return;
     // On a full disk the form still holds the draft, and it is Save that reports the failure.
-    storedDraft.save(db, unsaved).catch(() => undefined);
+    lastWrite = storedDraft.save(db, unsaved).catch(() => undefined);
   });
   return store;
 }

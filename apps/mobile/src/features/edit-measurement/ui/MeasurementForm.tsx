@@ -1,0 +1,69 @@
+import { HANDLING_UNITS } from "@cubeslip/freight";
+import type { ReactNode } from "react";
+import { COMMODITY_NOTE, HANDLING_UNIT_LABELS } from "@/entities/measurement/model/labels";
+import { Card, Segments, Text, TextField } from "@/shared/ui";
+import { useFieldFocus } from "../model/useFieldFocus";
+import type { FormFields } from "../model/useFields";
+import { FormScroll } from "./FormScroll";
+import { LowConfidenceWarning } from "./LowConfidenceWarning";
+import { PhotoField } from "./PhotoField";
+import { PiecesField } from "./PiecesField";
+import { SizeFields } from "./SizeFields";
+import { WeightField } from "./WeightField";
+
+interface Props {
+  form: FormFields;
+  barcodeButton: ReactNode;
+  /** Stands below every field that it depends on, so that no field moves while it is typed in. */
+  advice: ReactNode;
+  onTakePhoto: () => void;
+}
+
+export function MeasurementForm({ form, barcodeButton, advice, onTakePhoto }: Props) {
+  const { fields, readings, set } = form;
+  const focus = useFieldFocus(readings);
+  return (
+    <FormScroll focusedInput={focus.focusedInput}>
+      {fields.scan && <LowConfidenceWarning scan={fields.scan} />}
+      <Card>
+        <SizeFields form={form} focus={focus} />
+        <WeightField form={form} focus={focus} />
+      </Card>
+      <Text variant="caption" color="muted" centered>
+        {COMMODITY_NOTE}
+      </Text>
+      <Card>
+        <TextField
+          {...focus.propsOf("reference")}
+          label="Reference / PRO"
+          placeholder="Optional"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          value={fields.reference}
+          onChangeText={(reference) => set({ reference })}
+          trailing={barcodeButton}
+        />
+        <Segments
+          label="Handling unit"
+          options={HANDLING_UNITS}
+          labelOf={(unit) => HANDLING_UNIT_LABELS[unit]}
+          value={fields.handlingUnit}
+          onChange={(handlingUnit) => set({ handlingUnit })}
+        />
+        <PiecesField form={form} focus={focus} />
+      </Card>
+      {advice}
+      <Card>
+        <TextField
+          {...focus.propsOf("notes")}
+          label="Notes"
+          placeholder="Optional"
+          multiline
+          value={fields.notes}
+          onChangeText={(notes) => set({ notes })}
+        />
+        <PhotoField form={form} onTakePhoto={onTakePhoto} />
+      </Card>
+    </FormScroll>
+  );
+}

@@ -1,0 +1,31 @@
+import { space } from "@cubeslip/design-tokens";
+import type { ClassTable } from "@cubeslip/freight";
+import { StyleSheet, View } from "react-native";
+import { useDraft } from "@/entities/draft/model/useDraft";
+import { Banner, Button } from "@/shared/ui";
+import type { FormFields } from "../model/useFields";
+import { useSave } from "../model/useSave";
+import { whatIsMissing } from "../model/whatIsMissing";
+import { LiveRating } from "./LiveRating";
+
+export function SaveBar({ form, table }: { form: FormFields; table: ClassTable }) {
+  const isNew = useDraft((state) => state.draft.editOf === null);
+  const { save, saveAndNext, failure } = useSave(table);
+  const disabled = whatIsMissing(form.readings) !== null;
+  const button = { compact: true, disabled, style: styles.button };
+  return (
+    <>
+      {failure !== null && <Banner tone="danger" title="Not saved" message={failure} />}
+      <LiveRating form={form} table={table} />
+      <View style={styles.buttons}>
+        {isNew && <Button {...button} label="Save & next" kind="secondary" onPress={saveAndNext} />}
+        <Button {...button} label="Save" onPress={save} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", gap: space.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+});
