@@ -4,6 +4,11 @@ import { median, sum } from "./statistics.ts";
 
 /** How high a standing adult holds a phone to take a picture. */
 export const USUAL_PHONE_HEIGHT_IN = 55;
+export const DEFAULT_PHONE_HEIGHT: PhoneHeightScale = {
+  kind: "phoneHeight",
+  heightIn: USUAL_PHONE_HEIGHT_IN,
+  learnt: false,
+};
 
 /** Any lower, the unit stood on a bench or the person crouched; any higher, they were on a step. */
 const STANDING_IN = { lowest: 40, highest: 76 };
@@ -41,9 +46,7 @@ export function learnPhoneHeight(samples: readonly PhoneHeightSample[]): PhoneHe
     .slice(-LATEST_SCANS)
     .map((sample) => sample.heightIn);
   const count = heightsIn.length;
-  if (count < FEWEST_SCANS) {
-    return { kind: "phoneHeight", heightIn: USUAL_PHONE_HEIGHT_IN, learnt: false };
-  }
+  if (count < FEWEST_SCANS) return DEFAULT_PHONE_HEIGHT;
   const heightIn = median(heightsIn);
   const variance = sum(heightsIn.map((each) => (each - heightIn) ** 2)) / (count - 1);
   // The next scan differs from the person's true habit, and so does the median of a few.

@@ -33,12 +33,15 @@ export function crossCheck(first: Enclosure, second: Enclosure): Reading {
   const sizesIn = bySide(
     (side) => largerIn[side] - (disputed.includes(side) ? 0 : gapIn[side] / 2),
   );
+  // Errors of the eye and the marks average out. That of an edge or a phone height is in both.
+  const { kind } = second.basis.footing.scale;
+  const footingShrinks = kind === "pallet" || kind === "sheet" ? Math.SQRT1_2 : 1;
   const spreadIn = bySide((side) =>
     Math.hypot(
-      // Both views rest on the same scale, so its error does not average out; the eye's does.
-      (first.basis.footingSpreadIn[side] + second.basis.footingSpreadIn[side]) / 2,
+      (footingShrinks * (first.basis.footingSpreadIn[side] + second.basis.footingSpreadIn[side])) /
+        2,
       Math.hypot(first.basis.byEyeSpreadIn[side], second.basis.byEyeSpreadIn[side]) / 2,
-      gapIn[side] / (disputed.includes(side) ? Math.SQRT2 : 2),
+      disputed.includes(side) ? gapIn[side] * Math.SQRT1_2 : 0,
     ),
   );
 
@@ -49,7 +52,7 @@ export function crossCheck(first: Enclosure, second: Enclosure): Reading {
     objection ? UNCHECKED_CONFIDENCE : HIGHEST_CONFIDENCE,
   );
   const doubt =
-    "The pictures agree, but their scale is unsure. Retake from closer, or use a pallet or a known edge.";
+    "The pictures agree, but their scale is unsure. Retake from closer, or use a pallet, a sheet or a known edge.";
   return {
     ...sizes,
     lengthSide: second.lengthSide,

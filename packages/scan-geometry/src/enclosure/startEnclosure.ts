@@ -6,6 +6,7 @@ import { cameraOf } from "../fit/scene.ts";
 import { SPREADS_PER_MARGIN, type Refusal } from "../reading.ts";
 import { DECK_MARKS, FLOOR_MARKS, TOP_MARKS, type ScanCase } from "../scanCase.ts";
 import { enclose, type Enclosure } from "./enclosure.ts";
+import { squareUp } from "./squareUp.ts";
 
 /** The box starts this high, as a share of its width or the phone's height: low enough to be in view. */
 const STARTING_HEIGHT = 0.75;
@@ -15,10 +16,12 @@ const STARTING_HEIGHT = 0.75;
  * marks are ignored. Call it again when a floor mark or the scale changes.
  */
 export function startEnclosure(given: ScanCase): Enclosure | Refusal {
-  const scan = floorPartOf(usablePartOf(given));
-  const fault = faultIn(scan) ?? missingFooting(scan);
+  const floor = floorPartOf(usablePartOf(given));
+  const fault = faultIn(floor) ?? missingFooting(floor);
   if (fault) return { refused: fault };
 
+  const hasRealCorners = floor.scale.kind === "pallet" || floor.scale.kind === "edge";
+  const scan = hasRealCorners ? floor : squareUp(floor);
   const findings = conclude(scan, explain(scan), ["length", "width"], FULL_SAMPLE_COUNT);
   if ("refused" in findings) return findings;
 

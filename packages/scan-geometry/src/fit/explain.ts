@@ -1,4 +1,4 @@
-import { questionsAbout } from "../questions/index.ts";
+import { questionsAbout, usualAnswers } from "../questions/index.ts";
 import type { ScanCase } from "../scanCase.ts";
 import { assume, type Answer, type Question } from "./assumptions.ts";
 import { firstGuess } from "./firstGuess.ts";
@@ -39,7 +39,7 @@ export function explain(scan: ScanCase): Explanation[] {
     leads.sort((a, b) => b.explanation.logWeight - a.explanation.logWeight);
   }
 
-  const usual = questions.map(([answer]) => answer);
+  const usual = usualAnswers(questions);
   tryAnswers(usual, firstGuess(scan, assume(usual)));
 
   // Answers take turns, so that a rare one such as a stray mark is reached early.

@@ -1,9 +1,11 @@
 import { bySide, toleranceIn, UNCHECKED_CONFIDENCE, type BySide } from "../reading.ts";
 import type { Scale } from "../scanCase.ts";
 import { sizesOf } from "../space/box.ts";
-import { median, quantile, shareOf } from "../statistics.ts";
+import { quantile, shareOf, sum } from "../statistics.ts";
 import type { Sample } from "./sample.ts";
 
+/** Overhang can only add size, so a median would read low; a mean would follow wild samples. */
+const MIDDLE_QUANTILES = [0.2, 0.5, 0.8];
 const MARGIN_COVERS = 0.95;
 /** From this chance of a real overhang, "the load stays within its pallet" is in doubt. */
 const DOUBTFUL_OVERHANG = 0.15;
@@ -21,7 +23,7 @@ export type Measure = {
 export function measure(samples: readonly Sample[], scale: Scale): Measure {
   const sampled = samples.map(({ bounds }) => sizesOf(bounds));
   const stated = statedFootprint(scale);
-  const sizesIn = { ...bySide((side) => median(sampled.map((sizes) => sizes[side]))), ...stated };
+  const sizesIn = { ...bySide((side) => middleOf(sampled.map((sizes) => sizes[side]))), ...stated };
   const marginIn = bySide((side) =>
     marginAround(
       sizesIn[side],
@@ -42,7 +44,7 @@ export function measure(samples: readonly Sample[], scale: Scale): Measure {
   const unchecked = seemsToOverhang || isGuessed(scale);
 
   const phoneHeightsIn = samples.map(({ phoneHeightIn }) => phoneHeightIn);
-  const heightIn = median(phoneHeightsIn);
+  const heightIn = middleOf(phoneHeightsIn);
   return {
     sizesIn,
     marginIn,
@@ -61,6 +63,10 @@ function statedFootprint(scale: Scale): Omit<BySide, "height"> | null {
   if (scale.kind !== "pallet" || !scale.loadWithin) return null;
   const { lengthIn, widthIn } = scale;
   return { length: Math.max(lengthIn, widthIn), width: Math.min(lengthIn, widthIn) };
+}
+
+function middleOf(values: number[]): number {
+  return sum(MIDDLE_QUANTILES.map((share) => quantile(values, share))) / MIDDLE_QUANTILES.length;
 }
 
 function marginAround(centre: number, values: number[]): number {

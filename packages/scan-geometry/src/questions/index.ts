@@ -1,4 +1,4 @@
-import { around, aroundLog, type Beliefs, type Question } from "../fit/assumptions.ts";
+import { around, aroundLog, type Answer, type Beliefs, type Question } from "../fit/assumptions.ts";
 import type { ScanCase } from "../scanCase.ts";
 import { DEGREE } from "../space/camera.ts";
 import { careQuestion, slipQuestion } from "./care.ts";
@@ -7,8 +7,8 @@ import { hasLoad, loadQuestion } from "./load.ts";
 import { scaleQuestion } from "./scale.ts";
 import { stanceQuestion } from "./stance.ts";
 
-/** From a 3 in parcel to a 20 ft crate. */
-const ANY_SIZE = aroundLog(30, 1.1);
+/** Far wider than freight varies, since it counts three times and must not inflate a small parcel. */
+const ANY_SIZE = aroundLog(24, 2);
 /** Decks are 4 to 7 in high. */
 const DECK_HEIGHT = aroundLog(5.5, 0.15);
 
@@ -34,4 +34,8 @@ export function questionsAbout(scan: ScanCase): Question[] {
     loadQuestion(scan),
     slipQuestion(scan),
   ];
+}
+
+export function usualAnswers(questions: readonly Question[]): Answer[] {
+  return questions.map(([usual]) => usual);
 }

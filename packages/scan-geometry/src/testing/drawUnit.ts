@@ -5,7 +5,7 @@ import { sizesOf } from "../space/box.ts";
 import { DEGREE } from "../space/camera.ts";
 import type { Vector } from "../space/vector.ts";
 import type { Dice } from "./dice.ts";
-import type { Recipe, UnitKind } from "./groups.ts";
+import type { Range, Recipe } from "./groups.ts";
 import type { BoxEdges } from "./lookAtBox.ts";
 
 export const PALLET_SIZES_IN = [
@@ -15,16 +15,14 @@ export const PALLET_SIZES_IN = [
   [42, 42],
   [47.244, 31.496],
 ] as const;
-const SIDES_IN = { carton: [5, 32], crate: [22, 84] } as const;
 
 /** A simulated handling unit: its true corners, and the true sizes of its extremes. */
 export type Unit = { edges: BoxEdges; corners: Partial<Record<MarkName, Vector>>; sizesIn: BySide };
 
 type Ring = { Left: Vector; Near: Vector; Right: Vector; Far: Vector };
 
-export function drawBox(dice: Dice, kind: Exclude<UnitKind, "pallet">): Unit {
-  const [shortest, longest] = SIDES_IN[kind];
-  const side = () => dice.between(shortest, longest);
+export function drawBox(dice: Dice, sidesIn: Range): Unit {
+  const side = () => dice.between(...sidesIn);
   const edges = { leftIn: side(), rightIn: side(), heightIn: side() };
   const floor = floorOf(edges);
   return unitOf(edges, {

@@ -47,7 +47,7 @@ function drawScan(dice: Dice, recipe: Recipe): SimulatedScan {
   const isPallet = handlingUnit === "pallet";
   const unit = isPallet
     ? drawPallet(dice, recipe, palletIn, care.leanDeg)
-    : drawBox(dice, handlingUnit);
+    : drawBox(dice, recipe.sidesIn[handlingUnit]);
   const view = drawView(dice, recipe, unit);
   const scale = drawScale(dice, recipe, scaleKind, { unit, view, palletIn });
 

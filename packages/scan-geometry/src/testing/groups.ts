@@ -1,8 +1,8 @@
 import type { MarkName, Scale } from "../scanCase.ts";
 
-type Range = readonly [lowest: number, highest: number];
+export type Range = readonly [lowest: number, highest: number];
 type Some<Item> = readonly [Item, ...Item[]];
-export type UnitKind = "pallet" | "crate" | "carton";
+type UnitKind = "pallet" | "crate" | "carton";
 
 /** How a group's scans vary. Each scan draws evenly from every range and list. */
 export type Recipe = {
@@ -16,6 +16,7 @@ export type Recipe = {
   turnDeg: Range;
   fill: Range;
   hasGravity: boolean;
+  sidesIn: Record<"carton" | "crate", Range>;
   loadHeightIn: Range;
   /** How far the load reaches past its pallet all round, and the spread of each edge about that. */
   pastEdgeIn: Range;
@@ -52,6 +53,7 @@ const USUAL: Recipe = {
   turnDeg: [20, 45],
   fill: [0.6, 0.9],
   hasGravity: true,
+  sidesIn: { carton: [5, 32], crate: [22, 84] },
   loadHeightIn: [12, 90],
   pastEdgeIn: [-1, 0.5],
   pastEdgeSpreadIn: 1.2,
@@ -96,6 +98,10 @@ export const HARDER_GROUPS = {
     twistDeg: 0,
   }),
   "carton on a bench": recipe({ jobs: [CARTON_BY_SHEET, CARTON_BY_EDGE], phoneHeightIn: [14, 32] }),
+  "parcel of 2 to 8 in, or crate up to 12 ft": recipe({
+    jobs: [CARTON_BY_SHEET, CARTON_BY_EDGE, CRATE_BY_EDGE, CRATE_BY_HEIGHT],
+    sidesIn: { carton: [2, 8], crate: [12, 144] },
+  }),
   crouching: recipe({ jobs: [PALLET, CARTON_BY_SHEET, CRATE_BY_EDGE], phoneHeightIn: [24, 40] }),
   "ultra-wide or zoomed lens": recipe({
     lensMm: [
