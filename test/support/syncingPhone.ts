@@ -17,7 +17,7 @@ import { openUserStorage } from "@/shared/storage";
 import { measurementOf } from "../../dev/sampleMeasurements.ts";
 import { startFakeServer } from "../fake-server/fakeServer.ts";
 import { manualClock } from "./manualClock.ts";
-import { nodeDevice } from "./nodeDevice.ts";
+import { connectToSqlite, nodeDevice } from "./nodeDevice.ts";
 import { someJpeg } from "./someJpeg.ts";
 
 const EMAIL = "dock@example.com";
@@ -36,16 +36,26 @@ async function syncingPhone(server, startMs) {
   const folder = mkdtempSync(join(tmpdir(), "cubeslip-sync-"));
   const device = nodeDevice(folder);
   const session = server.signIn(EMAIL);
-  const { db, snapshots, close } = await openUserStorage(device, session.user.id);
+  const statements = [];
+  const sqlite = { open: () => recordingConnection(statements) };
+  const { db, snapshots, close } = await openUserStorage({ ...device, sqlite }, session.user.id);
   const clock = manualClock(startMs);
   const wantedSnapshots = createWantedSnapshots();
+
+  let interruption = null;
 
   async function adapter(request) {
     const dropped = new AxiosError("Network Error", AxiosError.ERR_NETWORK, request);
     if (phone.isOffline) throw dropped;
     const answer = await getAdapter("http")(request);
-    if ((await phone.onAnswer(`${request.method.toUpperCase()} ${request.url}`)) === "lose")
-      throw dropped;
+    if (
+      interruption &&
+      `${request.method.toUpperCase()} ${request.url}`.startsWith(interruption.route)
+    ) {
+      const { act } = interruption;
+      interruption = null;
+      if ((await act()) === "lose") throw dropped;
+    }
     return answer;
   }
   const http = createUserHttp({ serverUrl: server.url, adapter }, session);
@@ -64,8 +74,10 @@ async function syncingPhone(server, startMs) {
     wantedSnapshots,
     sync: startSync(),
     isOffline: false,
-    /** Runs while an answer is on its way. It can return "lose". */
-    onAnswer: () => {},
+    /** Each SQL statement so far, with its parameters. */
+    statements,
+    /** Calls `act` once, while the next answer from a route is on its way. It can return "lose". */
+    duringNext: (route, act) => void (interruption = { route, act }),
 
     find: (id) => findMeasurement(db, id),
     holds: async (snapshotRef) => (await snapshots.read(snapshotFileName(snapshotRef))) !== null,
@@ -98,4 +110,13 @@ async function syncingPhone(server, startMs) {
     rmSync(folder, { recursive: true });
   });
   return phone;
+}
+
+async function recordingConnection(statements) {
+  const connection = await connectToSqlite(":memory:");
+  const recorded = (call) => (sql, params) => {
+    statements.push([sql, params]);
+    return call(sql, params);
+  };
+  return { ...connection, all: recorded(connection.all), run: recorded(connection.run) };
 }

@@ -1,6 +1,6 @@
 import type { Measurement } from "@cubeslip/freight";
 import { nextUpdatedAt } from "@/shared/lib/nextUpdatedAt";
-import type { Database, Reader } from "@/shared/storage";
+import type { Database, Reader, Transaction } from "@/shared/storage";
 import {
   fromRow,
   putMeasurements,
@@ -19,16 +19,18 @@ export async function findMeasurement(db: Reader, id: string): Promise<StoredMea
   return row ? fromRow(row) : null;
 }
 
-/** Stores a new or edited measurement and queues it for sync. */
+/** Stores a new or edited measurement and queues it for sync. `alongside` joins its transaction. */
 export function saveMeasurement(
   db: Database,
   content: Omit<Measurement, "updatedAt" | "deleted">,
   nowMs: number,
+  alongside?: (tx: Transaction) => Promise<void>,
 ): Promise<void> {
   return db.write(["measurements", "unsent"], async (tx) => {
     const stored = await findMeasurement(tx, content.id);
     const updatedAt = nextUpdatedAt(stored?.updatedAt, nowMs);
     await putMeasurements(tx, [{ ...content, updatedAt, deleted: false }], "pending");
+    await alongside?.(tx);
   });
 }
 

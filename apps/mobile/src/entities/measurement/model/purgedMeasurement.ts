@@ -28,6 +28,9 @@ export function purged({ id, updatedAt }: Pick<Measurement, "id" | "updatedAt">)
   return { ...NO_CONTENT, id, updatedAt, deleted: true };
 }
 
+/** `isPurged` as a condition in SQL. */
+export const IS_PURGED = `createdAt = '${NO_CONTENT.createdAt}'`;
+
 export function isPurged(measurement: Pick<Measurement, "createdAt">): boolean {
   return measurement.createdAt === NO_CONTENT.createdAt;
 }

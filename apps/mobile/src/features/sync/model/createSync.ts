@@ -1,6 +1,7 @@
 import { createStore } from "zustand";
 import { failureOf, type RequestFailure } from "@/shared/api";
 import { cancelledBy } from "../api/requests";
+import { cleanUpDaily } from "./cleanUp";
 import { downloads } from "./downloads";
 import { createJob } from "./job";
 import { countPending, makeAllDue, msUntilDue } from "./queue";
@@ -9,11 +10,13 @@ import type { SyncContext, SyncServices } from "./syncContext";
 import { syncRecords } from "./syncRecords";
 import { uploads } from "./uploads";
 
+const CLEAN_UP_DELAY_MS = 60_000;
+
 export type Sync = ReturnType<typeof createSync>;
 
 /**
  * One user's sync. Records, uploads and downloads are separate jobs, so that a snapshot never
- * holds up a record. It does nothing until a save or `syncNow`.
+ * holds up a record. It makes no request until it is asked to.
  */
 export function createSync(services: SyncServices) {
   const { db, clock, wantedSnapshots } = services;
@@ -27,6 +30,8 @@ export function createSync(services: SyncServices) {
   const recordsJob = createJob(exchangeRecords, clock, signal);
   const uploadJob = createJob(() => transferSnapshots(uploads), clock, signal);
   const downloadJob = createJob(() => transferSnapshots(downloads), clock, signal);
+  const cleanUpJob = createJob(() => cleanUpDaily(context), clock, signal);
+  cleanUpJob.runAfter(CLEAN_UP_DELAY_MS);
 
   async function exchangeRecords(): Promise<number | null> {
     try {
@@ -59,7 +64,7 @@ export function createSync(services: SyncServices) {
 
   /** Resolves when no job is running or asked for. Retries that wait for their time do not count. */
   async function idle(): Promise<void> {
-    const jobs = [recordsJob, uploadJob, downloadJob];
+    const jobs = [recordsJob, uploadJob, downloadJob, cleanUpJob];
     while (jobs.some((job) => job.isBusy())) await Promise.all(jobs.map((job) => job.finished()));
   }
 

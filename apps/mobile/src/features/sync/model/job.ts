@@ -30,13 +30,17 @@ export function createJob(work: Work, clock: Clock, signal: AbortSignal) {
       nextRun = null;
       cancelTimer();
       const waitMs = signal.aborted ? null : await attempt();
-      if (waitMs !== null && !signal.aborted) cancelTimer = clock.after(waitMs, () => void run());
+      if (waitMs !== null && !signal.aborted) runAfter(waitMs);
     });
     return nextRun;
+  }
+
+  function runAfter(delayMs: number): void {
+    cancelTimer = clock.after(delayMs, () => void run());
   }
 
   /** Resolves when the runs asked for so far are over. */
   const finished = () => oneAtATime.runExclusive(() => {});
 
-  return { run, finished, isBusy: () => oneAtATime.isLocked() };
+  return { run, runAfter, finished, isBusy: () => oneAtATime.isLocked() };
 }

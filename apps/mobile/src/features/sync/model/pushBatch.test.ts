@@ -8,13 +8,8 @@ const INVALID = { freightClass: "50" };
 
 const pushesTo = (server) => server.requests.filter((route) => route === PUSH).length;
 
-/** Saves an edit while the answer to the next push is on its way. */
 function editDuringPush(phone, edited) {
-  phone.onAnswer = (route) => {
-    if (route !== PUSH) return;
-    phone.onAnswer = () => {};
-    return saveMeasurement(phone.db, edited, phone.clock.nowMs());
-  };
+  phone.duringNext(PUSH, () => saveMeasurement(phone.db, edited, phone.clock.nowMs()));
 }
 
 test("a saved record is sent unasked and becomes synced", async () => {
@@ -76,9 +71,8 @@ test("a record that is corrected while it is being refused does not wait for a b
 
 test("a push whose answer is lost is sent again and ends synced", async () => {
   const { phone } = await twoPhones();
-  phone.onAnswer = (route) => route === PUSH && "lose";
+  phone.duringNext(PUSH, () => "lose");
   const id = await phone.save();
-  phone.onAnswer = () => {};
 
   await phone.wait(2_000);
 

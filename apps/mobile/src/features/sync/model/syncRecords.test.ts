@@ -1,0 +1,102 @@
+import { millisecondsInDay as DAY_MS } from "date-fns/constants";
+import { expect, test } from "vitest";
+import { saveMeasurement } from "@/entities/measurement/model/measurementEdits";
+import { measurementOf, sampleMeasurements } from "../../../../../../dev/sampleMeasurements.ts";
+import { twoPhones } from "../../../../../../test/support/syncingPhone.ts";
+
+/** Two phones that both hold one synced record. */
+async function sharedRecord() {
+  const world = await twoPhones();
+  const id = await world.phone.save({ notes: "first" });
+  await world.other.syncNow();
+  return { ...world, id };
+}
+
+test("a push skips no change that another phone made before it", async () => {
+  const { phone, other } = await sharedRecord();
+  const earlier = await other.save();
+
+  await phone.save();
+
+  expect(await phone.find(earlier)).not.toBeNull();
+});
+
+test("a phone whose edit loses a conflict takes the winner, with no error", async () => {
+  const { phone, other, id } = await sharedRecord();
+  await other.wait(5_000);
+  await other.edit(id, { notes: "later" });
+
+  await phone.edit(id, { notes: "earlier" });
+
+  expect(await phone.find(id)).toMatchObject({ notes: "later", syncState: "synced" });
+});
+
+test("of two edits with equal stamps, the server's copy wins", async () => {
+  const { phone, other, id } = await sharedRecord();
+  await other.edit(id, { notes: "on the server" });
+
+  await phone.edit(id, { notes: "same stamp" });
+
+  expect(await phone.find(id)).toMatchObject({ notes: "on the server" });
+});
+
+test("a pull does not overwrite a newer edit made while it was on its way", async () => {
+  const { phone, other, id } = await sharedRecord();
+  await other.edit(id, { notes: "older" });
+  await phone.wait(5_000);
+  phone.duringNext("GET /sync/pull", () =>
+    saveMeasurement(phone.db, measurementOf({ id, notes: "newer" }), phone.clock.nowMs()),
+  );
+
+  await phone.syncNow();
+
+  expect(await phone.find(id)).toMatchObject({ notes: "newer" });
+});
+
+test("an edit beats the one that it was made on, also when that came from a clock years ahead", async () => {
+  const { phone, other, account, id } = await sharedRecord();
+  other.clock.setWrongBy(1_000 * DAY_MS);
+  await other.edit(id, { notes: "from the future" });
+  await phone.syncNow();
+
+  await phone.edit(id, { notes: "corrected" });
+
+  expect(account.records()).toMatchObject([{ notes: "corrected" }]);
+});
+
+test("an undo beats a deletion that was already sent", async () => {
+  const { phone, other, id } = await sharedRecord();
+  await phone.delete(id);
+  await other.syncNow();
+
+  await phone.undo(id);
+  await other.syncNow();
+
+  expect(await other.find(id)).toMatchObject({ deleted: false, notes: "first" });
+});
+
+test("a phone that was away past a purge loses the record, with its older edit", async () => {
+  const { phone, other, server, id } = await sharedRecord();
+  other.isOffline = true;
+  await other.edit(id, { notes: "before the deletion" });
+  await phone.wait(5_000);
+  await phone.delete(id);
+  server.advanceClock(31 * DAY_MS);
+  await server.cleanUp();
+
+  await other.reconnect();
+
+  expect(await other.find(id)).toMatchObject({ deleted: true, notes: "" });
+});
+
+test("a record saved during a long restore is sent before the restore ends", async () => {
+  const { phone, account, server } = await twoPhones({ pageSize: 2 });
+  account.push(sampleMeasurements(20));
+  phone.duringNext("GET /sync/pull", () =>
+    saveMeasurement(phone.db, measurementOf(), phone.clock.nowMs()),
+  );
+
+  await phone.syncNow();
+
+  expect(server.requests.slice(0, 3)).toContain("POST /sync/push");
+});
