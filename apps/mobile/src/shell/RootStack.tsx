@@ -5,7 +5,9 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { createSessionStore } from "@/entities/session/model/sessionStore";
 import { SessionContext } from "@/entities/session/model/useSession";
+import { SignInProvider } from "@/features/sign-in/ui/SignInProvider";
 import { useDevice } from "@/shared/device";
+import { onReturnToApp } from "@/shared/lib/onReturnToApp";
 import { stylesFor } from "@/shared/theme";
 import { useBundledFonts } from "@/shared/theme/useBundledFonts";
 import { ErrorState } from "@/shared/ui";
@@ -20,7 +22,11 @@ export function RootStack() {
   const fontsReady = useBundledFonts();
   const stackOptions = useStackOptions();
 
-  useEffect(() => void restore(), [restore]);
+  useEffect(() => {
+    void restore();
+    // An app that started on a locked iPhone can read its tokens once it comes to the front.
+    return onReturnToApp(restore);
+  }, [restore]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -28,14 +34,16 @@ export function RootStack() {
       {fontsReady && status === "unreadable" && <ErrorState onRetry={restore} />}
       {fontsReady && status === "ready" && (
         <SessionContext value={sessions}>
-          <Stack screenOptions={stackOptions}>
-            <Stack.Protected guard={session !== null}>
-              <Stack.Screen name="(signed-in)" />
-            </Stack.Protected>
-            <Stack.Protected guard={session === null}>
-              <Stack.Screen name="(signed-out)/sign-in" />
-            </Stack.Protected>
-          </Stack>
+          <SignInProvider>
+            <Stack screenOptions={stackOptions}>
+              <Stack.Protected guard={session !== null}>
+                <Stack.Screen name="(signed-in)" />
+              </Stack.Protected>
+              <Stack.Protected guard={session === null}>
+                <Stack.Screen name="(signed-out)/sign-in" />
+              </Stack.Protected>
+            </Stack>
+          </SignInProvider>
         </SessionContext>
       )}
     </GestureHandlerRootView>

@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { stylesFor } from "@/shared/theme";
 import { TopBar, type TopBarProps } from "./TopBar";
 
-interface Props extends TopBarProps {
+interface Props extends Omit<TopBarProps, "title"> {
+  /** Without one, the screen has no top bar. */
+  title?: string;
   children: ReactNode;
   /** The sticky bar that holds the screen's main action. It stays above the keyboard. */
   actionBar?: ReactNode;
@@ -13,7 +15,7 @@ interface Props extends TopBarProps {
   bare?: boolean;
 }
 
-export function ScreenFrame({ children, actionBar, bare, ...topBar }: Props) {
+export function ScreenFrame({ title, children, actionBar, bare, ...topBar }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // Under a tab, the tab bar is what keeps clear of the home bar.
@@ -24,7 +26,7 @@ export function ScreenFrame({ children, actionBar, bare, ...topBar }: Props) {
       keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
-      <TopBar {...topBar} />
+      {title !== undefined && <TopBar title={title} {...topBar} />}
       {bare ? (
         <View style={styles.body}>{children}</View>
       ) : (

@@ -1,0 +1,1 @@
+export { SignInReturnPage as default } from "@/pages/SignInReturnPage";

@@ -1,0 +1,40 @@
+import { size, space } from "@cubeslip/design-tokens";
+import { useSyncExternalStore } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { BrandMark, Text } from "@/shared/ui";
+
+/** Gives way to the keyboard, so that a small phone still shows the field and its button. */
+export function Brand() {
+  const isTyping = useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());
+  if (isTyping) return null;
+  return (
+    <View style={styles.brand}>
+      <View style={styles.name}>
+        <BrandMark size={size.thumbnail} />
+        <Text role="heading" variant="display">
+          Cubeslip
+        </Text>
+      </View>
+      <Text color="secondary" centered>
+        Scan a pallet. Know its freight class.
+      </Text>
+    </View>
+  );
+}
+
+function onKeyboardChange(listener: () => void) {
+  const shown = Keyboard.addListener("keyboardDidShow", listener);
+  const hidden = Keyboard.addListener("keyboardDidHide", listener);
+  return () => [shown, hidden].forEach((subscription) => subscription.remove());
+}
+
+const styles = StyleSheet.create({
+  brand: { gap: space.md, paddingVertical: space.md },
+  name: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.md,
+  },
+});

@@ -1,0 +1,27 @@
+import { useStore } from "zustand";
+import { Button, TextField } from "@/shared/ui";
+import { useSignIn } from "../model/useSignIn";
+
+export function EmailStep() {
+  const { state, typeEmail, sendCode } = useSignIn();
+  const { email, fieldError, activity } = useStore(state);
+  return (
+    <>
+      <TextField
+        label="Email"
+        placeholder="name@company.com"
+        hint="No password: we send you a six-digit code."
+        value={email}
+        error={fieldError}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onChangeText={typeEmail}
+        onSubmitEditing={sendCode}
+      />
+      <Button label="Send code" busy={activity === "sendingCode"} onPress={sendCode} />
+    </>
+  );
+}
