@@ -3,24 +3,29 @@ import { useStore } from "zustand";
 import { LiveSessionContext, useSessionStore } from "@/entities/session/model/useSession";
 import { DeletionProvider } from "@/features/delete-measurement/ui/DeletionProvider";
 import { SyncProvider } from "@/features/sync/ui/SyncProvider";
+import { AccountErasurePage } from "@/pages/AccountErasurePage";
 import { DraftProvider } from "./DraftProvider";
 import { UserStorageProvider } from "./UserStorageProvider";
 import { useStackOptions } from "./useStackOptions";
 
 /** Keyed by the user, so that no state of one person's outlives their sign-in. */
 export function SignedInStack() {
-  const { session } = useStore(useSessionStore());
+  const { session, mustErase } = useStore(useSessionStore());
   const stackOptions = useStackOptions();
   if (!session) return null;
   return (
     <LiveSessionContext key={session.user.id} value={session}>
       <UserStorageProvider userId={session.user.id}>
         <SyncProvider>
-          <DeletionProvider>
-            <DraftProvider>
-              <Stack screenOptions={stackOptions} />
-            </DraftProvider>
-          </DeletionProvider>
+          {mustErase ? (
+            <AccountErasurePage />
+          ) : (
+            <DeletionProvider>
+              <DraftProvider>
+                <Stack screenOptions={stackOptions} />
+              </DraftProvider>
+            </DeletionProvider>
+          )}
         </SyncProvider>
       </UserStorageProvider>
     </LiveSessionContext>

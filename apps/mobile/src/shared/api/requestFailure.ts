@@ -16,12 +16,12 @@ export type RequestFailure =
   | ({ kind: "refused" } & Refusal)
   | { kind: "unreachable" | "signedOut" | "accountDeleted" | "unexpected"; message: string };
 
-/** The server no longer takes the refresh token. */
-export class SignInExpired extends Error {}
+/** The person has signed out, or the server no longer takes the refresh token. */
+export class SignInEnded extends Error {}
 
 export function failureOf(error: unknown): RequestFailure {
   // Requests are cancelled when their sign-in ends.
-  if (error instanceof SignInExpired || isCancel(error)) {
+  if (error instanceof SignInEnded || isCancel(error)) {
     return { kind: "signedOut", message: "Sign in to continue." };
   }
   if (!isAxiosError(error)) {

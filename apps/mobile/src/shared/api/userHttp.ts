@@ -1,7 +1,7 @@
 import type { AxiosRequestConfig } from "axios";
 import { refreshSession } from "./generated/client";
 import { createHttp, type Http, type ServerLink } from "./http";
-import { failureOf, SignInExpired, wasRefusedAs } from "./requestFailure";
+import { failureOf, SignInEnded, wasRefusedAs } from "./requestFailure";
 
 export interface Tokens {
   accessToken: string;
@@ -28,6 +28,8 @@ export function createUserHttp(
   let renewal: Promise<void> | null = null;
 
   function sendWith({ accessToken }: Tokens, request: AxiosRequestConfig) {
+    // A request that brings a signal of its own would not hear `ended`.
+    if (ended?.aborted) throw new SignInEnded();
     const headers = { ...request.headers, Authorization: `Bearer ${accessToken}` };
     return http({ ...request, headers });
   }
@@ -39,7 +41,7 @@ export function createUserHttp(
       await onRenewed?.(renewed);
       tokens = renewed;
     } catch (error) {
-      throw wasRefusedAs("unauthorized", error) ? new SignInExpired() : error;
+      throw wasRefusedAs("unauthorized", error) ? new SignInEnded() : error;
     } finally {
       renewal = null;
     }

@@ -3,6 +3,7 @@ export { Banner } from "./Banner";
 export { BrandMark } from "./BrandMark";
 export { Button } from "./Button";
 export { Card } from "./Card";
+export { ActionRow, CardRows, SegmentsRow, ValueRow } from "./CardRows";
 export { Chip, ChipGroup } from "./Chip";
 export { EmptyState } from "./EmptyState";
 export { Icon, type IconName } from "./Icon";

@@ -8,6 +8,7 @@ export type EndReason = "signedOut" | "expired" | "accountDeleted";
 export interface LiveSession {
   user: StoredSession["user"];
   http: Http;
+  hasEnded(): boolean;
   /** Works offline. Rejects, still signed in, if the tokens cannot be taken off the phone. */
   signOut(): Promise<void>;
   /** Stops all requests and notes, also for the next start, that the phone's copy must go. */
@@ -64,6 +65,7 @@ export function openLiveSession(first: StoredSession, surroundings: Surroundings
   return {
     user: first.user,
     http,
+    hasEnded: () => isEnding,
     markAccountDeleted,
     async signOut() {
       if (isEnding) return;

@@ -8,11 +8,9 @@ export function useUserDefaults() {
   return usePreference(storedDefaults);
 }
 
-export function changeDefaults(
-  db: Database,
-  change: Partial<Omit<UserDefaults, "updatedAt">>,
-  nowMs: number,
-): Promise<void> {
+export type DefaultsChange = Partial<Omit<UserDefaults, "updatedAt">>;
+
+export function changeDefaults(db: Database, change: DefaultsChange, nowMs: number): Promise<void> {
   return db.write([storedDefaults.topic, "unsent"], async (tx) => {
     const defaults = await storedDefaults.read(tx);
     const updatedAt = nextUpdatedAt(defaults.updatedAt, nowMs);

@@ -1,0 +1,111 @@
+import { radius, size, space, stroke } from "@cubeslip/design-tokens";
+import type { ComponentProps, ReactNode } from "react";
+import { ActivityIndicator, Pressable, View } from "react-native";
+import { stylesFor, useColors } from "@/shared/theme";
+import { Icon, type IconName } from "./Icon";
+import { Segments } from "./Segments";
+import { Text } from "./Text";
+
+/** Holds the rows that end a titled card, and runs them to its edges. */
+export function CardRows({ children }: { children: ReactNode }) {
+  return <View style={useStyles().rows}>{children}</View>;
+}
+
+export function ValueRow({ label, value }: { label: string; value: string }) {
+  const styles = useStyles();
+  return (
+    <View accessible aria-label={`${label}: ${value}`} style={[styles.row, styles.wrapping]}>
+      <Text style={styles.words}>{label}</Text>
+      <Text color="muted" style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+type SegmentsRowProps<Value extends string | number> = ComponentProps<typeof Segments<Value>> & {
+  hint?: string;
+};
+
+/** The segments sit beside their label, or below it when they do not fit. */
+export function SegmentsRow<Value extends string | number>({
+  hint,
+  ...segments
+}: SegmentsRowProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.wrapping]}>
+      <Text style={styles.half}>{segments.label}</Text>
+      <View style={styles.half}>
+        <Segments {...segments} />
+      </View>
+      {hint !== undefined && (
+        <Text variant="caption" color="muted" style={styles.hint}>
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface ActionRowProps {
+  label: string;
+  icon: IconName;
+  destructive?: boolean;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+  onPress: () => void;
+  /** A banner under the row, such as why its action failed. */
+  notice?: ReactNode;
+}
+
+export function ActionRow({ label, icon, destructive, busy, onPress, notice }: ActionRowProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const ink = destructive ? "danger" : "text";
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={label}
+        aria-busy={busy}
+        disabled={busy}
+        onPress={() => onPress()}
+        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      >
+        <Text weight="semibold" color={ink} style={styles.words}>
+          {label}
+        </Text>
+        {busy ? <ActivityIndicator color={colors[ink]} /> : <Icon name={icon} color={ink} />}
+      </Pressable>
+      {notice && <View style={styles.notice}>{notice}</View>}
+    </>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  rows: {
+    marginHorizontal: -space.lg,
+    marginBottom: -space.lg,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    overflow: "hidden",
+  },
+  row: {
+    minHeight: size.largeTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    columnGap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: stroke.hairline,
+    borderColor: colors.hairline,
+  },
+  wrapping: { flexWrap: "wrap", alignContent: "center", rowGap: space.xs },
+  words: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1 },
+  half: { flexGrow: 1, flexShrink: 1, minWidth: "45%" },
+  hint: { width: "100%" },
+  notice: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  pressed: { backgroundColor: colors.pressed },
+}));
