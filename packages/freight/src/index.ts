@@ -31,6 +31,7 @@ export * from "./typing/splitSizes.ts";
 export * from "./typing/typedQuantity.ts";
 
 // Showing figures, and handling references and notes
+export * from "./text/calculationSteps.ts";
 export * from "./text/checkBarcode.ts";
 export { cleanText } from "./text/cleanText.ts";
 export {
