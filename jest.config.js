@@ -11,7 +11,11 @@ function project(platform, testMatch) {
     testMatch,
     setupFiles: ["react-native-gesture-handler/jestSetup.js"],
     setupFilesAfterEnv: ["<rootDir>/test/phone/setup.ts"],
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/apps/mobile/src/$1" },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/apps/mobile/src/$1",
+      // The same library as CommonJS, which spares Babel a megabyte.
+      "^xlsx/xlsx.mjs$": "xlsx",
+    },
     transform: {
       "\\.[jt]sx?$": [
         "babel-jest",

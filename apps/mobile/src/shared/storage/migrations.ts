@@ -57,6 +57,7 @@ export const MIGRATIONS = [
     fromDay TEXT NOT NULL,
     toDay TEXT NOT NULL,
     classFilterJson TEXT NOT NULL,
+    search TEXT NOT NULL,
     rowCount INTEGER NOT NULL,
     createdAt TEXT NOT NULL
   ) STRICT;

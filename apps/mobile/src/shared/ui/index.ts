@@ -1,3 +1,4 @@
+export { ActionCard } from "./ActionCard";
 export { Badge } from "./Badge";
 export { Banner } from "./Banner";
 export { BrandMark } from "./BrandMark";

@@ -1,0 +1,81 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { RecentExports } from "@/entities/export-job/ui/RecentExports";
+import { filterFromParams } from "@/entities/measurement/model/measurementFilter";
+import { exportMatching } from "@/features/export-spreadsheet/model/exportMatching";
+import { ExportButton } from "@/features/export-spreadsheet/ui/ExportButton";
+import { ClassChooser } from "@/features/filter-measurements/ui/ClassChooser";
+import { DayRangeChooser } from "@/features/filter-measurements/ui/DayRangeChooser";
+import { useFileSharing } from "@/features/share-files/model/useFileSharing";
+import { FileParts } from "@/features/share-files/ui/FileParts";
+import { FileProgress } from "@/features/share-files/ui/FileProgress";
+import { SharingFailure } from "@/features/share-files/ui/SharingFailure";
+import { useIsRestoring } from "@/features/sync/model/useSync";
+import { useDevice } from "@/shared/device";
+import { chosenRange, type DayChoice } from "@/shared/lib/dayChoice";
+import { useToday } from "@/shared/lib/useToday";
+import { Banner, Button, Card } from "@/shared/ui";
+import { ScreenFrame } from "@/widgets/screen-frame";
+
+export function ExportPage() {
+  const { crypto } = useDevice();
+  const fromHistory = filterFromParams(useLocalSearchParams());
+  const [search, setSearch] = useState(fromHistory.search.trim());
+  const [days, setDays] = useState<DayChoice>(fromHistory.range ?? "all");
+  const [classes, setClasses] = useState(fromHistory.classes);
+  const filter = { search, classes, range: chosenRange(days, useToday()) };
+  const isRestoring = useIsRestoring();
+  const { state, shareFiles, cancel, finish } = useFileSharing();
+
+  if (state.stage === "several") {
+    return (
+      <ScreenFrame
+        key="parts"
+        title="Export"
+        actionBar={<Button label="Done" kind="secondary" onPress={finish} />}
+      >
+        <FileParts files={state.files} />
+      </ScreenFrame>
+    );
+  }
+
+  const actionBar =
+    state.stage === "making" ? (
+      <FileProgress label="Exporting" fractionDone={state.fractionDone} onCancel={cancel} />
+    ) : (
+      <>
+        <SharingFailure stage={state.stage} />
+        <ExportButton
+          filter={filter}
+          busy={state.stage === "sharing"}
+          onPress={() => shareFiles(exportMatching(filter, crypto.randomUuid()))}
+        />
+      </>
+    );
+  return (
+    <ScreenFrame title="Export" actionBar={actionBar}>
+      {isRestoring && (
+        <Banner
+          tone="warning"
+          title="Restore not finished"
+          message="Measurements from your other phones may be missing."
+        />
+      )}
+      {search !== "" && (
+        <Banner
+          tone="info"
+          icon="search-outline"
+          title={`Matching “${search}”`}
+          action={{ label: "Clear", onPress: () => setSearch("") }}
+        />
+      )}
+      <Card title="Date range">
+        <DayRangeChooser value={days} onChange={setDays} />
+      </Card>
+      <Card title="Class">
+        <ClassChooser value={classes} onChange={setClasses} />
+      </Card>
+      <RecentExports />
+    </ScreenFrame>
+  );
+}
