@@ -7,5 +7,6 @@ import { takeBytes } from "./files";
 export const sharing: Sharing = {
   shareFile: ({ uri, name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
   shareText: async (message) => void (await Share.share({ message })),
-  renderPdf: async (html) => takeBytes((await printToFileAsync({ html })).uri),
+  // Android would otherwise enlarge a page's text by the phone's own text size.
+  renderPdf: async (html) => takeBytes((await printToFileAsync({ html, textZoom: 100 })).uri),
 };

@@ -1,0 +1,1 @@
+export { MeasurementPage as default } from "@/pages/MeasurementPage";

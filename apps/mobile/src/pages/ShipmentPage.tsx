@@ -1,0 +1,45 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useShipment } from "@/entities/shipment/model/readShipment";
+import { ShipmentList } from "@/entities/shipment/ui/ShipmentList";
+import { SurchargeNotes } from "@/features/surcharge-notes/ui/SurchargeNotes";
+import { Button, EmptyState, Loaded } from "@/shared/ui";
+import { ScreenFrame } from "@/widgets/screen-frame";
+import { ShareButton } from "@/widgets/share-panel/ShareButton";
+
+/** The route names any one of the shipment's measurements. */
+export function ShipmentPage() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useShipment(id);
+  return (
+    <ScreenFrame
+      bare={Boolean(query.data)}
+      title="Shipment"
+      actionBar={query.data && <ShareButton subject={query.data} />}
+    >
+      <Loaded query={query}>
+        {(shipment) =>
+          shipment ? (
+            <ShipmentList shipment={shipment}>
+              <SurchargeNotes loads={shipment.units} />
+            </ShipmentList>
+          ) : (
+            <NoShipment />
+          )
+        }
+      </Loaded>
+    </ScreenFrame>
+  );
+}
+
+function NoShipment() {
+  return (
+    <EmptyState
+      icon="albums-outline"
+      tone="neutral"
+      title="No shipment here"
+      message="Its measurements were deleted, or the reference was removed."
+    >
+      <Button label="Open History" kind="secondary" onPress={() => router.dismissTo("/history")} />
+    </EmptyState>
+  );
+}

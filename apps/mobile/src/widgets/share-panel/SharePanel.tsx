@@ -1,0 +1,79 @@
+import type { Measurement } from "@cubeslip/freight";
+import { format } from "date-fns/format";
+import type { Shipment } from "@/entities/shipment/model/readShipment";
+import {
+  billOfLadingFile,
+  billOfLadingText,
+  MOST_LINES_IN_A_MESSAGE,
+} from "@/features/bill-of-lading/model/billOfLading";
+import { spreadsheetOf } from "@/features/export-spreadsheet/model/spreadsheetOf";
+import { slipsOf } from "@/features/measurement-slip/model/slipsOf";
+import { useFileSharing } from "@/features/share-files/model/useFileSharing";
+import { FileParts } from "@/features/share-files/ui/FileParts";
+import { FileProgress } from "@/features/share-files/ui/FileProgress";
+import { SharingFailure } from "@/features/share-files/ui/SharingFailure";
+import { useDevice } from "@/shared/device";
+import { counted, nounFor } from "@/shared/lib/counts";
+import { dayOf } from "@/shared/lib/days";
+import { ActionCard, Sheet } from "@/shared/ui";
+
+interface Props {
+  subject: Measurement | Shipment;
+  onClose: () => void;
+}
+
+/** Offers each form that a measurement or a shipment can be shared in. */
+export function SharePanel({ subject, onClose }: Props) {
+  const { sharing } = useDevice();
+  // It closes only after the share sheet, which iOS cannot open from a panel that is closing.
+  const { state, shareFiles, shareText, cancel } = useFileSharing(onClose);
+  const isShipment = "units" in subject;
+  const units = isShipment ? subject.units : [subject];
+  const nameWords = isShipment
+    ? ["shipment", subject.reference, subject.days.from]
+    : [subject.reference, dayOf(subject.createdAt), format(subject.createdAt, "HHmmss")];
+  const isBusy = state.stage === "making" || state.stage === "sharing";
+
+  function shareBillOfLading(shipment: Shipment) {
+    if (shipment.units.length > MOST_LINES_IN_A_MESSAGE) shareFiles(billOfLadingFile(shipment));
+    else shareText(billOfLadingText(shipment));
+  }
+
+  return (
+    <Sheet title={isShipment ? "Share shipment" : "Share measurement"} onClose={onClose}>
+      <SharingFailure stage={state.stage} />
+      {state.stage === "making" && (
+        <FileProgress label="Preparing" fractionDone={state.fractionDone} onCancel={cancel} />
+      )}
+      {state.stage === "several" ? (
+        <FileParts files={state.files} />
+      ) : (
+        <>
+          <ActionCard
+            icon="grid-outline"
+            title="Spreadsheet"
+            detail={`XLSX, ${counted(units.length, "row")}`}
+            disabled={isBusy}
+            onPress={() => shareFiles(spreadsheetOf(units, nameWords))}
+          />
+          <ActionCard
+            icon="receipt-outline"
+            title={`Measurement ${nounFor(units.length, "slip")}`}
+            detail={`PDF, ${counted(units.length, "page")}, to answer a reclass`}
+            disabled={isBusy}
+            onPress={() => shareFiles(slipsOf(units, nameWords, sharing))}
+          />
+          {isShipment && (
+            <ActionCard
+              icon="list-outline"
+              title="Bill of lading lines"
+              detail="Text to paste or send"
+              disabled={isBusy}
+              onPress={() => shareBillOfLading(subject)}
+            />
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}
