@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import { fitScan, refitScan } from "./fitScan.ts";
 import { CONFIDENT } from "./reading.ts";

@@ -20,7 +20,7 @@ const LAST_IN = 8 * CELL_IN;
 
 /**
  * The floor as a standing person's phone sees it: the lines of a grid, cut to the view and in its
- * pixels. They run diagonally, as a unit's edges do from off its corner. Empty with no floor in view.
+ * pixels. They run diagonally, as a unit's edges do from off its corner.
  */
 export function floorGrid(gravity: Gravity, view: ImageSize): GridLine[] {
   const position = { x: 0, y: 0, z: USUAL_PHONE_HEIGHT_IN };

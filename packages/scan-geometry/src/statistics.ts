@@ -23,7 +23,7 @@ export function shareOf<Item>(items: readonly Item[], counts: (item: Item) => bo
   return items.filter(counts).length / items.length;
 }
 
-/** The chance that a normal error is within so many standard deviations (Pólya's form, to 0.007). */
+/** The chance that a normal error is within so many standard deviations, by Pólya's formula. */
 export function chanceWithin(spreads: number): number {
   return Math.sqrt(1 - Math.exp((-2 * spreads * spreads) / Math.PI));
 }

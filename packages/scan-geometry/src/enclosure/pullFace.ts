@@ -18,7 +18,7 @@ export function pullFace(enclosure: Enclosure, face: Face, to: Pixel): Enclosure
   const sight = minus(handleOf(face, bounds), footing.camera.position);
   const ray = rayThrough(footing.camera, to);
 
-  // The handle stops where its rail meets the plane that holds the ray and cuts the rail's image squarely.
+  // The handle stops at the plane that holds the finger's ray and looks square to the rail.
   const cut = cross(ray, cross(sight, rail));
   const slideIn = -dot(sight, cut) / dot(rail, cut);
   const inFront = dot(sight, ray) + slideIn * dot(rail, ray) > 0;

@@ -8,7 +8,7 @@ import { DECK_MARKS, FLOOR_MARKS, TOP_MARKS, type ScanCase } from "../scanCase.t
 import { enclose, type Enclosure } from "./enclosure.ts";
 import { squareUp } from "./squareUp.ts";
 
-/** The box starts this high, as a share of its width or the phone's height: low enough to be in view. */
+/** A share of the box's width or the phone's height, so that the top starts in view. */
 const STARTING_HEIGHT = 0.75;
 
 /**

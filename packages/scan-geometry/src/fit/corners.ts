@@ -44,7 +44,7 @@ export type SheetSides = { firstIn: number; secondIn: number };
 export type Motion = Vector & { unknown: Unknown };
 
 /** Where a corner is in a scene, and every way in which it can move. */
-export type Placement = { point: Vector; motions: Motion[] };
+type Placement = { point: Vector; motions: Motion[] };
 
 export function placeCorner(name: MarkName, scene: Scene, sheet: SheetSides): Placement {
   const corner = CORNERS[name];

@@ -35,7 +35,7 @@ function addMarkErrors(errors: LeastSquares, problem: Problem, scene: Scene): vo
       motion("logFocal", times(forward, -depthIn)),
     ];
 
-    // A pixel follows its corner across the picture, and slides to the centre as the corner recedes.
+    // A pixel follows its corner sideways, and slides to the centre as the corner recedes.
     const across = minus(right, times(forward, (pixel.x - image.widthPx / 2) / focalPx));
     const below = minus(down, times(forward, (pixel.y - image.heightPx / 2) / focalPx));
     const errorsPerIn = focalPx / depthIn / mark.errorPx;
@@ -55,6 +55,7 @@ function addMarkErrors(errors: LeastSquares, problem: Problem, scene: Scene): vo
 
 /** Moving the camera moves every corner the other way. */
 function shiftsOfCamera(scene: Scene, position: Vector): Motion[] {
+  // The camera stands cot(dip) heights away, which shrinks by this share of itself per radian.
   const nearer = 2 / Math.sin(2 * scene.dip);
   return [
     { unknown: "bearing", x: position.y, y: -position.x, z: 0 },

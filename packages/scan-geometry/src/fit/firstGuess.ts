@@ -19,10 +19,13 @@ import { toScale } from "./toScale.ts";
 /** Close enough together for `refine` to finish from the nearest. */
 const HEADINGS_DEG = [-5, 15, 35, 55, 75, 95];
 const PITCHES_WITHOUT_GRAVITY_DEG = [0, 15, 30, 45, 60];
-/** In phone heights. A side that the marks leave open comes out as this. */
+/** In phone heights. A faint pull makes a side that the marks leave open come out as this. */
 const USUAL_SIDE = 0.7;
-const SHORTEST_SIDE = 0.02;
 const FAINT_PULL = 0.01;
+/** A poor attitude can give a negative side, which has no logarithm. */
+const SHORTEST_SIDE = 0.02;
+/** How far back from the near floor corner the camera stands, and the box's three sides. */
+const COLUMNS = { backX: 0, backY: 1, right: 2, left: 3, height: 4 };
 
 /** A rough scene to refine: the best of a few attitudes, each with the true box that suits it. */
 export function firstGuess(scan: ScanCase, assumed: Assumptions): Scene {
@@ -44,8 +47,8 @@ export function firstGuess(scan: ScanCase, assumed: Assumptions): Scene {
 function boxSeenFrom(attitude: Attitude, scan: ScanCase, { beliefs }: Assumptions): Scene {
   const logFocal = beliefs.logFocal?.mean ?? 0;
   const camera = placeCamera(scan.image, Math.exp(logFocal), { x: 0, y: 0, z: 1 }, attitude);
-  const errors = new LeastSquares(5);
-  for (let column = 0; column < 5; column++) {
+  const errors = new LeastSquares(Object.keys(COLUMNS).length);
+  for (const column of Object.values(COLUMNS)) {
     errors.addError(-FAINT_PULL * USUAL_SIDE, column, FAINT_PULL);
   }
   for (const mark of placedMarks(scan.marks)) {
@@ -59,10 +62,10 @@ function boxSeenFrom(attitude: Attitude, scan: ScanCase, { beliefs }: Assumption
       x: first[axis],
       y: second[axis],
     });
-    const slopes = [along("x", 0), along("y", 1)];
-    if (corner.right) slopes.push(along("x", 2));
-    if (corner.left) slopes.push(along("y", 3));
-    if (corner.level === "top") slopes.push(along("z", 4));
+    const slopes = [along("x", COLUMNS.backX), along("y", COLUMNS.backY)];
+    if (corner.right) slopes.push(along("x", COLUMNS.right));
+    if (corner.left) slopes.push(along("y", COLUMNS.left));
+    if (corner.level === "top") slopes.push(along("z", COLUMNS.height));
     errors.addMiss(-first.z, -second.z, slopes);
   }
   const [backX = 0, backY = 0, right = 0, left = 0, height = 0] = errors.solve()?.step ?? [];

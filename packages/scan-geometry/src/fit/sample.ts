@@ -44,6 +44,7 @@ export function sample(explanations: readonly Explanation[], count: number): Sam
   let dealt = 0;
   for (const explanation of explanations) {
     const { assumed, scene, unknowns, sharpness } = explanation;
+    // Of the camera, only its height is wanted: it comes just before the shape.
     const sampled = unknowns.slice(unknowns.indexOf("logPhoneHeight"));
     const firstRow = Math.round(dealt);
     dealt += weightOf(explanation) * rowsPerWeight;

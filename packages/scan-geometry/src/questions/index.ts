@@ -7,7 +7,7 @@ import { hasLoad, loadQuestion } from "./load.ts";
 import { scaleQuestion } from "./scale.ts";
 import { stanceQuestion } from "./stance.ts";
 
-/** Far wider than freight varies, since it counts three times and must not inflate a small parcel. */
+/** Far wider than freight varies: it counts three times, and must not inflate a small parcel. */
 const ANY_SIZE = aroundLog(24, 2);
 /** Decks are 4 to 7 in high. */
 const DECK_HEIGHT = aroundLog(5.5, 0.15);

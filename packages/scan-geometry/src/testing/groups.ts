@@ -63,6 +63,9 @@ const USUAL: Recipe = {
   mistake: "none",
 };
 
+const FOUR_MARKS: Partial<Recipe> = { skipped: [["topLeft", "topRight", "topFar"]] };
+const LOOSE_LOAD: Partial<Recipe> = { pastEdgeIn: [0, 0], pastEdgeSpreadIn: 3 };
+
 const recipe = (changes: Partial<Recipe>): Recipe => ({ ...USUAL, ...changes });
 const pallets = (changes: Partial<Recipe>) => recipe({ jobs: [PALLET], ...changes });
 
@@ -73,7 +76,7 @@ export const USUAL_GROUPS = {
   "pallet, tidy, deck marked": pallets({ roughChance: 0, deckMarks: true }),
   "pallet, tidy, four marks": pallets({
     roughChance: 0,
-    skipped: [["topLeft", "topRight", "topFar"]],
+    ...FOUR_MARKS,
   }),
   "carton by sheet": recipe({ jobs: [CARTON_BY_SHEET] }),
   "carton by known edge": recipe({ jobs: [CARTON_BY_EDGE] }),
@@ -87,7 +90,8 @@ export const USUAL_GROUPS = {
 export const HARDER_GROUPS = {
   "half the size in the picture": recipe({ fill: [0.3, 0.45] }),
   "nearly face-on": recipe({ turnDeg: [3, 12] }),
-  "load misses each edge by 3 in": pallets({ pastEdgeIn: [0, 0], pastEdgeSpreadIn: 3 }),
+  "load misses each edge by 3 in": pallets(LOOSE_LOAD),
+  "the same, with four marks": pallets({ ...LOOSE_LOAD, ...FOUR_MARKS }),
   "load much smaller than its pallet": pallets({ pastEdgeIn: [-12, -5], loadHeightIn: [10, 45] }),
   "load much larger than its pallet": pallets({ pastEdgeIn: [4, 10], pastEdgeSpreadIn: 3 }),
   "load askew on its pallet": pallets({ pastEdgeIn: [-4, 0], twistDeg: 6 }),
