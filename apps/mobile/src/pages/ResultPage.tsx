@@ -1,8 +1,10 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useClassTables } from "@/entities/class-table/model/classTables";
+import type { Draft } from "@/entities/draft/model/draft";
 import { useDraft } from "@/entities/draft/model/useDraft";
-import { entryOf } from "@/features/edit-measurement/model/entryOf";
+import { DoubtWarning } from "@/features/class-break/ui/DoubtWarning";
+import { entryToAdviseOn } from "@/features/edit-measurement/model/entryOf";
 import { withPhoto } from "@/features/edit-measurement/model/fieldEdits";
 import { tableOfDraft } from "@/features/edit-measurement/model/tableOfDraft";
 import { useDiscardGuard } from "@/features/edit-measurement/model/useDiscardGuard";
@@ -12,33 +14,40 @@ import { SaveBar } from "@/features/edit-measurement/ui/SaveBar";
 import { BarcodeButton } from "@/features/read-barcode/ui/BarcodeButton";
 import { PhotoSheet } from "@/features/take-photo/ui/PhotoSheet";
 import { IconButton, Loaded } from "@/shared/ui";
-import { RatingAdvice } from "@/widgets/rating-advice/RatingAdvice";
+import { CostAdvice } from "@/widgets/rating-advice/RatingAdvice";
 import { ScreenFrame } from "@/widgets/screen-frame";
 
 export function ResultPage() {
   const draft = useDraft((state) => state.draft);
   const form = useFields();
-  const tables = useClassTables();
+  const { data: tables, isError, refetch } = useClassTables();
   const [takingPhoto, setTakingPhoto] = useState(false);
   useDiscardGuard();
 
-  const table = tables.data && tableOfDraft(draft, tables.data);
-  const entry = entryOf(form.fields, form.mark);
+  const classTable = { data: tables && tableOfDraft(draft, tables), isError, refetch };
+  const entry = entryToAdviseOn(form.fields, form.mark);
   return (
     <ScreenFrame
       // The form that follows "Save & next" starts afresh, at its top.
       key={draft.id}
       bare
-      title={draft.editOf ? "Edit" : draft.fields.scan ? "Result" : "Manual entry"}
-      trailing={<IconButton icon="trash-outline" label="Discard" onPress={router.back} />}
-      actionBar={table && <SaveBar form={form} table={table} />}
+      title={titleOf(draft)}
+      trailing={
+        <IconButton
+          icon={draft.editOf ? "close" : "trash-outline"}
+          label="Discard"
+          onPress={router.back}
+        />
+      }
+      actionBar={classTable.data && <SaveBar form={form} table={classTable.data} />}
     >
-      <Loaded query={tables}>
-        {() => (
+      <Loaded query={classTable}>
+        {(table) => (
           <MeasurementForm
             form={form}
             barcodeButton={<BarcodeButton onRead={(reference) => form.set({ reference })} />}
-            advice={entry && table && <RatingAdvice measurement={entry} table={table} />}
+            doubt={entry && <DoubtWarning measurement={entry} table={table} />}
+            advice={entry && <CostAdvice measurement={entry} table={table} />}
             onTakePhoto={() => setTakingPhoto(true)}
           />
         )}
@@ -51,4 +60,9 @@ export function ResultPage() {
       )}
     </ScreenFrame>
   );
+}
+
+function titleOf({ editOf, fields }: Draft): string {
+  if (editOf) return "Edit";
+  return fields.scan ? "Result" : "Manual entry";
 }

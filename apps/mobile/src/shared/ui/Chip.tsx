@@ -10,9 +10,11 @@ interface Props {
   selected: boolean;
   onPress: () => void;
   icon?: IconName;
+  /** Shares a row's whole width with its neighbours, so that more of them fit. */
+  fillsRow?: boolean;
 }
 
-export function Chip({ label, selected, onPress, icon }: Props) {
+export function Chip({ label, selected, onPress, icon, fillsRow }: Props) {
   const styles = useStyles();
   const ink = selected ? "card" : "secondary";
   return (
@@ -23,6 +25,7 @@ export function Chip({ label, selected, onPress, icon }: Props) {
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.chip,
+        fillsRow && styles.filling,
         selected && styles.selected,
         pressed && (selected ? styles.selectedPressed : styles.pressed),
       ]}
@@ -56,6 +59,7 @@ const useStyles = stylesFor((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  filling: { flexGrow: 1, paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   pressed: { backgroundColor: colors.pressed },
   selected: { borderColor: colors.text, backgroundColor: colors.text },

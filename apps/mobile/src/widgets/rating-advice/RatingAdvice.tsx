@@ -1,5 +1,6 @@
 import type { ClassTable, Load, Measurement } from "@cubeslip/freight";
 import { ClassBreak } from "@/features/class-break/ui/ClassBreak";
+import { DoubtWarning } from "@/features/class-break/ui/DoubtWarning";
 import { ParcelWeight } from "@/features/parcel-weight/ui/ParcelWeight";
 import { SurchargeNotes } from "@/features/surcharge-notes/ui/SurchargeNotes";
 
@@ -10,14 +11,22 @@ interface Props {
 }
 
 /** What a shipper should know beside the class. None of it changes the class. */
-export function RatingAdvice({ measurement, table }: Props) {
-  const { handlingUnit, enteredLengthUnit, enteredWeightUnit, scan } = measurement;
-  const units = { lengthUnit: enteredLengthUnit, weightUnit: enteredWeightUnit };
+export function RatingAdvice(props: Props) {
   return (
     <>
-      <ClassBreak load={measurement} marginIn={scan?.marginIn} units={units} table={table} />
-      {handlingUnit === "carton" && <ParcelWeight load={measurement} />}
+      <DoubtWarning {...props} />
+      <CostAdvice {...props} />
+    </>
+  );
+}
+
+/** All of that but the doubt, which the form shows beside its sizes. */
+export function CostAdvice({ measurement, table }: Props) {
+  return (
+    <>
       <SurchargeNotes loads={[measurement]} />
+      {measurement.handlingUnit === "carton" && <ParcelWeight load={measurement} />}
+      <ClassBreak measurement={measurement} table={table} />
     </>
   );
 }

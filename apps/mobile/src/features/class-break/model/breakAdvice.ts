@@ -26,13 +26,18 @@ export function stepsSentence(
   if (height) {
     const change = `${amountOf(height, lengthUnit)} ${CHANGES[towards].height}`;
     const sharesClass = height.freightClass === weight?.freightClass;
-    ways.push(sharesClass ? change : `${change}: class ${height.freightClass}`);
+    ways.push(sharesClass ? change : `${change}: ${classOf(height)}`);
   }
   if (weight) {
     const change = `${amountOf(weight, weightUnit)} ${CHANGES[towards].weight}`;
-    ways.push(`${change}: class ${weight.freightClass}`);
+    ways.push(`${change}: ${classOf(weight)}`);
   }
   return ways.length > 0 ? ways.join(", or ") : null;
+}
+
+// With a no-break space, so that a class never wraps onto a line by itself.
+function classOf({ freightClass }: ClassStep): string {
+  return `class\u00A0${freightClass}`;
 }
 
 function amountOf({ amount }: ClassStep, unit: Unit): string {

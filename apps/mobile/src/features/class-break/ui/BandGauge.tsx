@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { stylesFor } from "@/shared/theme";
 import { Text } from "@/shared/ui";
 
-/** The density as a dot in its class's band, between the dearer class and the cheaper one. */
+/** The density as a needle in its class's band, between the dearer class and the cheaper one. */
 export function BandGauge({ room, table }: { room: RoomToBreaks; table: ClassTable }) {
   const styles = useStyles();
   const { band, densityPcf, position } = room;
@@ -24,13 +24,13 @@ export function BandGauge({ room, table }: { room: RoomToBreaks; table: ClassTab
           {position !== null && (
             <>
               <View style={{ flexGrow: position }} />
-              <View style={styles.dot} />
+              <View style={styles.needle} />
               <View style={{ flexGrow: 1 - position }} />
             </>
           )}
         </View>
         <Text variant="caption" weight="semibold" centered>
-          {band.freightClass} · {span}
+          Class {band.freightClass}: {span}
         </Text>
       </View>
       {cheaper && <NeighbourBand freightClass={cheaper.freightClass} />}
@@ -56,11 +56,11 @@ const useStyles = stylesFor((colors) => ({
   neighbour: { minWidth: size.target, gap: space.sm },
   track: { height: space.sm, borderRadius: radius.pill, backgroundColor: colors.hairline },
   ownTrack: { flexDirection: "row", alignItems: "center", backgroundColor: colors.accent },
-  dot: {
-    width: size.icon,
-    height: size.icon,
+  needle: {
+    width: space.sm,
+    height: space.xl,
     borderRadius: radius.pill,
-    borderWidth: stroke.heavy,
+    borderWidth: stroke.bold,
     borderColor: colors.card,
     backgroundColor: colors.text,
   },

@@ -1,4 +1,4 @@
-import type { DecimalMark } from "@cubeslip/freight";
+import { readPieces, type DecimalMark } from "@cubeslip/freight";
 import type { DraftFields } from "@/entities/draft/model/draft";
 import { loadIn, readFields } from "./readFields";
 import { scanClaims } from "./scanClaims";
@@ -19,4 +19,10 @@ export function entryOf(fields: DraftFields, mark: DecimalMark) {
     enteredWeightUnit: fields.weightUnit,
     snapshotRef: fields.snapshotRef,
   };
+}
+
+/** Needs only sizes and weight: advice that came and went would move the field being typed in. */
+export function entryToAdviseOn(fields: DraftFields, mark: DecimalMark) {
+  const pieces = readPieces(fields.pieces).status === "value" ? fields.pieces : "1";
+  return entryOf({ ...fields, pieces, reference: "", notes: "" }, mark);
 }

@@ -2,8 +2,8 @@ import type { ClassTable, Measurement } from "@cubeslip/freight";
 import { router } from "expo-router";
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { draftKeeping } from "@/entities/draft/model/draft";
-import { useDraftStore } from "@/entities/draft/model/useDraft";
+import { draftKeeping, type Draft } from "@/entities/draft/model/draft";
+import { useDraft, useDraftStore } from "@/entities/draft/model/useDraft";
 import { useDevice } from "@/shared/device";
 import { useDatabase } from "@/shared/storage";
 import { saveDraft } from "./saveDraft";
@@ -12,13 +12,15 @@ export function useSave(table: ClassTable) {
   const db = useDatabase();
   const drafts = useDraftStore();
   const { crypto, system } = useDevice();
-  const [failure, setFailure] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ draft: Draft; reason: string }>();
+  const isAsItFailed = useDraft((state) => state.draft === failure?.draft);
 
   async function store(): Promise<Measurement | null> {
     const { draft, phase, setPhase } = drafts.getState();
     // A second tap can come before the buttons are drawn again.
     if (phase !== "open") return null;
     setPhase("saving");
+    setFailure(undefined);
     Keyboard.dismiss();
     const saved = await saveDraft(db, draft, {
       table,
@@ -27,7 +29,7 @@ export function useSave(table: ClassTable) {
     });
     if (!saved.ok) {
       setPhase("open");
-      setFailure(saved.reason);
+      setFailure({ draft, reason: saved.reason });
       return null;
     }
     system.vibrate("success");
@@ -49,5 +51,6 @@ export function useSave(table: ClassTable) {
     if (draft.fields.scan) router.replace("/scan");
   }
 
-  return { save, saveAndNext, failure };
+  // Once typing resumes, the keyboard needs the room that the failure takes.
+  return { save, saveAndNext, failure: isAsItFailed ? failure?.reason : undefined };
 }

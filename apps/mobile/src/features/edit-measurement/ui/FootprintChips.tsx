@@ -1,6 +1,6 @@
 import { space } from "@cubeslip/design-tokens";
 import { PALLET_FOOTPRINTS } from "@cubeslip/freight";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Chip } from "@/shared/ui";
 import { withFootprint } from "../model/fieldEdits";
 import type { FormFields } from "../model/useFields";
@@ -9,17 +9,11 @@ import type { FormFields } from "../model/useFields";
 export function FootprintChips({ form, onChosen }: { form: FormFields; onChosen: () => void }) {
   const { length, width } = form.fields;
   return (
-    <ScrollView
-      horizontal
-      aria-label="Pallet footprints"
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.toCardEdges}
-      contentContainerStyle={styles.chips}
-    >
+    <View role="group" aria-label="Pallet footprints" style={styles.chips}>
       {PALLET_FOOTPRINTS.map((footprint) => (
         <Chip
           key={footprint.id}
+          fillsRow
           label={footprint.label}
           selected={length.exact === footprint.lengthIn && width.exact === footprint.widthIn}
           onPress={() => {
@@ -28,11 +22,10 @@ export function FootprintChips({ form, onChosen }: { form: FormFields; onChosen:
           }}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toCardEdges: { marginHorizontal: -space.lg },
-  chips: { gap: space.sm, paddingHorizontal: space.lg },
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
 });

@@ -6,6 +6,7 @@ import {
   rateFreight,
   type ClassTable,
 } from "@cubeslip/freight";
+import type { ComponentProps } from "react";
 import { View } from "react-native";
 import { CLASS_LABEL } from "@/entities/measurement/model/labels";
 import { stylesFor } from "@/shared/theme";
@@ -14,6 +15,9 @@ import { cubicFeetIn, loadIn } from "../model/readFields";
 import { scanClaims } from "../model/scanClaims";
 import type { FormFields } from "../model/useFields";
 import { whatIsMissing } from "../model/whatIsMissing";
+
+/** Any larger, and this strip and the keyboard would leave a small phone no room for a field. */
+const MAX_TEXT_SCALE = 1.3;
 
 /** The cube, density and class of what is typed so far, and what is still missing. */
 export function LiveRating({ form, table }: { form: FormFields; table: ClassTable }) {
@@ -25,46 +29,46 @@ export function LiveRating({ form, table }: { form: FormFields; table: ClassTabl
   const missing = whatIsMissing(form.readings);
   return (
     <View style={styles.strip}>
-      <View style={styles.words}>
+      <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="caption" color="summaryLabel">
+          <StripText variant="caption" weight="medium" color="summaryLabel">
             {CLASS_LABEL}
-          </Text>
+          </StripText>
           {doubt && (
-            <Text variant="caption" weight="semibold" color="summaryWarning">
+            <StripText variant="caption" color="summaryWarning">
               Could be {doubt.freightClass}
-            </Text>
+            </StripText>
           )}
         </View>
         <View style={styles.line}>
-          {cubicFeet !== null && <Figure text={formatCube(cubicFeet)} />}
-          {rating && <Figure text={formatDensity(rating.densityPcf)} />}
-          {missing !== null && (
-            <Text variant="detail" weight="semibold" color="summaryWarning" style={styles.part}>
-              {missing}
-            </Text>
-          )}
+          {cubicFeet !== null && <StripText>{formatCube(cubicFeet)}</StripText>}
+          {rating && <StripText>{formatDensity(rating.densityPcf)}</StripText>}
+          {missing !== null && <StripText color="summaryWarning">{missing}</StripText>}
         </View>
       </View>
       {rating && (
-        <Text
+        <StripText
           aria-label={`${CLASS_LABEL}: ${rating.freightClass}`}
           variant="display"
+          weight="bold"
           color="summaryFigure"
         >
           {rating.freightClass}
-        </Text>
+        </StripText>
       )}
     </View>
   );
 }
 
-function Figure({ text }: { text: string }) {
-  const styles = useStyles();
+function StripText(props: ComponentProps<typeof Text>) {
   return (
-    <Text variant="detail" weight="semibold" color="onSummary" style={styles.part}>
-      {text}
-    </Text>
+    <Text
+      variant="detail"
+      weight="semibold"
+      color="onSummary"
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      {...props}
+    />
   );
 }
 
@@ -78,7 +82,6 @@ const useStyles = stylesFor((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.summary,
   },
-  words: { flex: 1 },
+  lines: { flex: 1 },
   line: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md },
-  part: { flexShrink: 1 },
 }));

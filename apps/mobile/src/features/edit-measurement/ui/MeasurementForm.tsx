@@ -1,5 +1,7 @@
+import { space } from "@cubeslip/design-tokens";
 import { HANDLING_UNITS } from "@cubeslip/freight";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { COMMODITY_NOTE, HANDLING_UNIT_LABELS } from "@/entities/measurement/model/labels";
 import { Card, Segments, Text, TextField } from "@/shared/ui";
 import { useFieldFocus } from "../model/useFieldFocus";
@@ -14,12 +16,12 @@ import { WeightField } from "./WeightField";
 interface Props {
   form: FormFields;
   barcodeButton: ReactNode;
-  /** Stands below every field that it depends on, so that no field moves while it is typed in. */
+  doubt: ReactNode;
   advice: ReactNode;
   onTakePhoto: () => void;
 }
 
-export function MeasurementForm({ form, barcodeButton, advice, onTakePhoto }: Props) {
+export function MeasurementForm({ form, barcodeButton, doubt, advice, onTakePhoto }: Props) {
   const { fields, readings, set } = form;
   const focus = useFieldFocus(readings);
   return (
@@ -32,6 +34,7 @@ export function MeasurementForm({ form, barcodeButton, advice, onTakePhoto }: Pr
       <Text variant="caption" color="muted" centered>
         {COMMODITY_NOTE}
       </Text>
+      {doubt}
       <Card>
         <TextField
           {...focus.propsOf("reference")}
@@ -43,13 +46,18 @@ export function MeasurementForm({ form, barcodeButton, advice, onTakePhoto }: Pr
           onChangeText={(reference) => set({ reference })}
           trailing={barcodeButton}
         />
-        <Segments
-          label="Handling unit"
-          options={HANDLING_UNITS}
-          labelOf={(unit) => HANDLING_UNIT_LABELS[unit]}
-          value={fields.handlingUnit}
-          onChange={(handlingUnit) => set({ handlingUnit })}
-        />
+        <View style={styles.labelled}>
+          <Text aria-hidden variant="detail" weight="medium" color="secondary">
+            Handling unit
+          </Text>
+          <Segments
+            label="Handling unit"
+            options={HANDLING_UNITS}
+            labelOf={(unit) => HANDLING_UNIT_LABELS[unit]}
+            value={fields.handlingUnit}
+            onChange={(handlingUnit) => set({ handlingUnit })}
+          />
+        </View>
         <PiecesField form={form} focus={focus} />
       </Card>
       {advice}
@@ -67,3 +75,5 @@ export function MeasurementForm({ form, barcodeButton, advice, onTakePhoto }: Pr
     </FormScroll>
   );
 }
+
+const styles = StyleSheet.create({ labelled: { gap: space.xs } });

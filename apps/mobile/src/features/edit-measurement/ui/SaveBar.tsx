@@ -12,14 +12,22 @@ export function SaveBar({ form, table }: { form: FormFields; table: ClassTable }
   const isNew = useDraft((state) => state.draft.editOf === null);
   const { save, saveAndNext, failure } = useSave(table);
   const disabled = whatIsMissing(form.readings) !== null;
-  const button = { compact: true, disabled, style: styles.button };
   return (
     <>
-      {failure !== null && <Banner tone="danger" title="Not saved" message={failure} />}
+      {failure !== undefined && <Banner tone="danger" title="Not saved" message={failure} />}
       <LiveRating form={form} table={table} />
       <View style={styles.buttons}>
-        {isNew && <Button {...button} label="Save & next" kind="secondary" onPress={saveAndNext} />}
-        <Button {...button} label="Save" onPress={save} />
+        {isNew && (
+          <Button
+            label="Save & next"
+            kind="secondary"
+            compact
+            disabled={disabled}
+            onPress={saveAndNext}
+            style={styles.next}
+          />
+        )}
+        <Button label="Save" compact disabled={disabled} onPress={save} style={styles.save} />
       </View>
     </>
   );
@@ -27,5 +35,6 @@ export function SaveBar({ form, table }: { form: FormFields; table: ClassTable }
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", gap: space.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  next: { flexGrow: 1, flexShrink: 1 },
+  save: { flexGrow: 4 },
 });

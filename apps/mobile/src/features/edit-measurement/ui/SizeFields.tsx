@@ -9,6 +9,7 @@ import type { FormFields } from "../model/useFields";
 import { FootprintChips } from "./FootprintChips";
 
 const SIDE_LABELS: Record<Side, string> = { length: "Length", width: "Width", height: "Height" };
+const UNIT_HINTS = { in: "inches", cm: "cm" };
 
 interface Props {
   form: FormFields;
@@ -51,8 +52,7 @@ function SideField({ side, form: { fields, mark, change }, focus }: Props & { si
       label={SIDE_LABELS[side]}
       keyboardType="decimal-pad"
       selectTextOnFocus
-      placeholder={fields.lengthUnit}
-      hint={marginIn ? formatMargin(marginIn, fields.lengthUnit) : undefined}
+      hint={marginIn ? formatMargin(marginIn, fields.lengthUnit) : UNIT_HINTS[fields.lengthUnit]}
       value={quantityText(fields[side], fields.lengthUnit, mark)}
       onChangeText={(text) => change((current) => typeSize(current, side, text, mark))}
       onBlur={() => {
