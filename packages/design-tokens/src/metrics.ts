@@ -17,5 +17,6 @@ export const size = {
   emblem: 72,
   /** Figure tiles wrap onto a new line rather than get narrower than this. */
   tile: 80,
+  magnifier: 104,
   illustration: 168,
 } as const;

@@ -1,11 +1,12 @@
 import { size, space } from "@cubeslip/design-tokens";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton, Text } from "@/shared/ui";
 
 export interface TopBarProps {
-  title: string;
+  /** The screen's name, or a view to stand in its place. */
+  title: string | ReactElement;
   /** A tab's screen has no Back button. */
   inTab?: boolean;
   /** Stands where a stacked screen has its Back button. */
@@ -20,9 +21,13 @@ export function TopBar({ title, inTab, leading, trailing }: TopBarProps) {
       <View style={styles.side}>
         {inTab ? leading : <IconButton icon="chevron-back" label="Back" onPress={router.back} />}
       </View>
-      <Text role="heading" variant="heading" centered style={styles.title}>
-        {title}
-      </Text>
+      {typeof title === "string" ? (
+        <Text role="heading" variant="heading" centered style={styles.title}>
+          {title}
+        </Text>
+      ) : (
+        title
+      )}
       <View style={styles.side}>{trailing}</View>
     </View>
   );
