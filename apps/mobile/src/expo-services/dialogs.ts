@@ -1,0 +1,19 @@
+import { Alert } from "react-native";
+import type { Dialogs, Question } from "@/shared/device";
+import { DatePicker } from "./datePicker";
+
+function confirm({ title, message, confirmLabel, cancelLabel }: Question): Promise<boolean> {
+  return new Promise((resolve) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: cancelLabel, style: "cancel", onPress: () => resolve(false) },
+        { text: confirmLabel, style: "destructive", onPress: () => resolve(true) },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}
+
+export const dialogs: Dialogs = { confirm, DatePicker };
