@@ -1,6 +1,6 @@
 import { generateKeyPairSync, randomUUID } from "node:crypto";
 import { text } from "node:stream/consumers";
-import Provider, { interactionPolicy, type ClientMetadata } from "oidc-provider";
+import { interactionPolicy, Provider, type ClientMetadata } from "oidc-provider";
 import { loginPage } from "./loginPage.ts";
 import { memoryStore } from "./memoryStore.ts";
 
@@ -20,12 +20,12 @@ interface Role {
   title: string;
   issuer: string;
   client: ClientMetadata;
-  /** How its ID tokens spell `email_verified`. */
-  spellFlag: (flag: boolean) => boolean | string;
+  /** What its ID tokens say of an email. */
+  emailClaims: (email: string, isVerified: boolean) => object;
 }
 
 /** A real OpenID Connect provider in which an email address is the whole account. */
-export function createLocalProvider({ title, issuer, client, spellFlag }: Role): Provider {
+export function createLocalProvider({ title, issuer, client, emailClaims }: Role): Provider {
   const { privateKey } = generateKeyPairSync("rsa", { modulusLength: 2048 });
   const policy = interactionPolicy.base();
   policy.add(new interactionPolicy.Prompt({ name: "select_account", requestable: true }));
@@ -48,13 +48,12 @@ export function createLocalProvider({ title, issuer, client, spellFlag }: Role):
     expiresWithSession: () => false,
     // Google and Apple both put the email in the ID token.
     conformIdTokenClaims: false,
-    claims: { email: ["email", "email_verified"] },
+    claims: { email: ["email", "email_verified", "hd"] },
     findAccount: (_context, accountId) => ({
       accountId,
       claims: () => ({
         sub: accountId,
-        email: accountId.replace(UNVERIFIED, ""),
-        email_verified: spellFlag(!accountId.startsWith(UNVERIFIED)),
+        ...emailClaims(accountId.replace(UNVERIFIED, ""), !accountId.startsWith(UNVERIFIED)),
       }),
     }),
     renderError: (context, { error, error_description }) => {

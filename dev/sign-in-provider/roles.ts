@@ -2,6 +2,9 @@ import { generateKeyPairSync, randomUUID } from "node:crypto";
 import { jwtVerify } from "jose";
 import { createLocalProvider } from "./localProvider.ts";
 
+/** The local Google treats every other domain as a Workspace that it hosts. */
+export const DOMAIN_OUTSIDE_GOOGLE = "elsewhere.test";
+
 /** Google answers in the query string and takes a fixed client secret. */
 export function playGoogle(issuer: string, publicUrl: string) {
   const settings = {
@@ -17,7 +20,11 @@ export function playGoogle(issuer: string, publicUrl: string) {
       client_secret: settings.GOOGLE_CLIENT_SECRET,
       redirect_uris: [`${publicUrl}/auth/google/callback`],
     },
-    spellFlag: Boolean,
+    emailClaims: (email, isVerified) => ({
+      email,
+      email_verified: isVerified,
+      hd: email.endsWith(`@${DOMAIN_OUTSIDE_GOOGLE}`) ? undefined : email.split("@")[1],
+    }),
   });
   return { provider, settings };
 }
@@ -42,7 +49,7 @@ export function playApple(issuer: string, publicUrl: string) {
       response_modes: ["form_post"],
       grant_types: ["authorization_code", "refresh_token"],
     },
-    spellFlag: String,
+    emailClaims: (email, isVerified) => ({ email, email_verified: String(isVerified) }),
   });
 
   provider.Client.prototype.compareClientSecret = (secret) =>

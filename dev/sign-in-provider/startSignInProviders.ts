@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
-import type Provider from "oidc-provider";
+import type { Provider } from "oidc-provider";
 import { playApple, playGoogle } from "./roles.ts";
 
 interface Options {

@@ -16,6 +16,8 @@ export function configuredProviders(settings: Settings): Map<ProviderName, SignI
       usesPkce: true,
       // On a shared phone, the browser's last Google account may be a colleague's.
       extraParameters: { prompt: "select_account" },
+      // An address that Google does not host stays "verified" after its owner has left the company.
+      speaksFor: ({ email, hd }) => email.endsWith("@gmail.com") || Boolean(hd),
     });
     providers.set("google", google);
   }
@@ -37,6 +39,7 @@ export function configuredProviders(settings: Settings): Map<ProviderName, SignI
       usesPkce: false,
       // Apple gives the email only in a posted answer.
       extraParameters: { response_mode: "form_post" },
+      speaksFor: () => true,
     });
     providers.set("apple", apple);
   }

@@ -8,13 +8,15 @@ export const providerNameSchema = z.enum(["google", "apple"]);
 export type ProviderName = z.infer<typeof providerNameSchema>;
 
 /** What sets one OpenID Connect provider apart from another. */
-export interface ProviderProfile {
+interface ProviderProfile {
   issuer: string;
   clientId: string;
   clientSecret: () => Promise<string>;
   redirectUri: string;
   usesPkce: boolean;
   extraParameters: Record<string, string>;
+  /** Whether its word that this email is verified can be taken. */
+  speaksFor: (claims: z.infer<typeof verifiedEmailClaims>) => boolean;
 }
 
 /** The values that tie a provider's answer to the visit that we began. */
@@ -31,10 +33,11 @@ export interface ProviderIdentity {
   grant?: string;
 }
 
-// Apple sends the flag as a boolean or as text.
+// Apple sends the flag as a boolean or as text. `hd` is the domain of a Google Workspace.
 const verifiedEmailClaims = z.object({
   email: emailAddressSchema,
   email_verified: z.literal([true, "true"]),
+  hd: z.string().optional(),
 });
 
 export type SignInProvider = ReturnType<typeof createSignInProvider>;
@@ -66,9 +69,10 @@ export function createSignInProvider(profile: ProviderProfile) {
       });
       const claims = tokens.claims();
       if (!claims) throw new Error("The provider sent no ID token.");
+      const { data: verified } = verifiedEmailClaims.safeParse(claims);
       return {
         subject: claims.sub,
-        verifiedEmail: verifiedEmailClaims.safeParse(claims).data?.email,
+        verifiedEmail: verified && profile.speaksFor(verified) ? verified.email : undefined,
         grant: tokens.refresh_token,
       };
     },

@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { afterAll, expect, onTestFinished, test } from "vitest";
+import { DOMAIN_OUTSIDE_GOOGLE } from "../../../../../dev/sign-in-provider/roles.ts";
 import { startRealServer } from "../../../../../test/support/realServer.ts";
 import { databaseText } from "../../../test/inspect.ts";
 import { call, newPhone, phoneWith } from "../../../test/phone.ts";
@@ -66,6 +67,16 @@ test.each(["google", "apple"])("cancelling at %s returns to the app", async (pro
   expect(link).toBe(`${APP_LINK}?error=cancelled`);
 });
 
+test("an answer with a state that we did not give is refused", async () => {
+  expect((await call(server, "GET /auth/google/callback?code=any&state=made-up")).status).toBe(400);
+});
+
+test("a provider's answer is taken once", async () => {
+  const { visited } = await visit("google");
+
+  expect((await fetch(visited.at(-1), { redirect: "manual" })).status).toBe(400);
+});
+
 test("the app link carries a code and nothing else", async () => {
   expect((await visit("google")).link).toMatch(/^cubeslip:\/\/auth\/callback\?code=[\w-]{43}$/);
 });
@@ -96,6 +107,12 @@ test("a verified email joins the account that already has it", async () => {
   const { user } = await newPhone(server);
 
   expect((await signIn("apple", user.email.toUpperCase())).user.id).toBe(user.id);
+});
+
+test("Google's word is not taken for an address that it does not host", async () => {
+  const { link } = await visit("google", `shipping@${DOMAIN_OUTSIDE_GOOGLE}`);
+
+  expect(link).toBe(`${APP_LINK}?error=unverified_email`);
 });
 
 test("a provider's user keeps their account when the two emails have come to differ", async () => {
