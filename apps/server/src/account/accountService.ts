@@ -22,6 +22,8 @@ export async function saveDefaults({ db }: Backend, userId: string, defaults: Us
 export async function deleteAccount(backend: Backend, userId: string, log: FastifyBaseLogger) {
   const grants = await listGrants(backend.db, userId);
   await deleteUserRows(backend.db, userId, backend.now());
+  // After a restore from an earlier backup, the operator repeats the deletions that the log names.
+  log.warn({ userId }, "Account deleted");
 
   // The account is gone whatever happens next, so the caller is not told otherwise.
   await removeFilesOf(backend, userId).catch((err: unknown) =>

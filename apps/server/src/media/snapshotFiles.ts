@@ -5,7 +5,7 @@ import { join } from "node:path";
 // A snapshot is MEDIA_DIR/<user id>/<SHA-256>.jpg. It is written here first, then moved whole.
 const INCOMING_FOLDER = "incoming";
 
-export interface SnapshotKey {
+interface SnapshotKey {
   userId: string;
   snapshotRef: string;
 }

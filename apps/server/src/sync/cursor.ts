@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 /** How far a phone has pulled. Phones treat its text as opaque. */
-export interface Cursor {
+interface Cursor {
   epoch: string;
   changeNumber: number;
   /** Rows that were still to come. Carried along so that a restore counts them only once. */

@@ -3,7 +3,7 @@ import { startRealServer } from "../../../../test/support/realServer.ts";
 import { newPhone } from "../../test/phone.ts";
 import { aPallet, edited, pallets } from "../../test/samples.ts";
 import { inTransaction } from "../database/transaction.ts";
-import { replaceEpoch } from "./pullRepository.ts";
+import { readPage, replaceEpoch } from "./pullRepository.ts";
 import { storeNewerRecords } from "./pushRepository.ts";
 import { pullAnswerSchema } from "./syncSchemas.ts";
 
@@ -28,6 +28,14 @@ async function isAQueryWaitingForALock() {
     "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
   );
   return rowCount > 0;
+}
+
+async function measurementRowsRead(tx) {
+  const { rows } = await tx.query(
+    `SELECT (seq_tup_read + idx_tup_fetch)::int AS count
+     FROM pg_stat_xact_user_tables WHERE relname = 'measurements'`,
+  );
+  return rows[0].count;
 }
 
 test("a pull's answer is as the OpenAPI file describes it", async () => {
@@ -68,6 +76,18 @@ test("each page of 500 says how many records remain", async () => {
   const pages = await pagesFrom(await phoneThatPushed([...records, ...edits]));
 
   expect(pages.map(({ remaining }) => remaining)).toEqual([1000, 500, 0]);
+});
+
+test("just after a large push, a page does not read all the rows behind it", async () => {
+  const phone = await phoneThatPushed(pallets(2000));
+
+  const rowsRead = await inTransaction(server.db, async (tx) => {
+    const before = await measurementRowsRead(tx);
+    await readPage(tx, phone.user.id, 0, 500);
+    return (await measurementRowsRead(tx)) - before;
+  });
+
+  expect(rowsRead).toBeLessThan(600);
 });
 
 test("records pushed during a restore arrive in it", async () => {

@@ -1,4 +1,6 @@
-import fc from "fast-check";
+import { once } from "node:events";
+import { request } from "node:http";
+import * as fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
 import { startRealServer } from "../../../../test/support/realServer.ts";
 import { newPhone } from "../../test/phone.ts";
@@ -157,6 +159,20 @@ test.each([
   const phone = await newPhone(server);
 
   expect(await phone.send("POST /sync/push", body)).toMatchObject({ status, body: { message } });
+});
+
+test("a push over 4 MB is refused before its body is read", async () => {
+  const { accessToken } = await newPhone(server);
+  const headers = {
+    authorization: `Bearer ${accessToken}`,
+    "content-type": "application/json",
+    "content-length": 4 * 1024 * 1024 + 1,
+  };
+  const push = request(`${server.url}/sync/push`, { method: "POST", headers });
+
+  const [answer] = await once(push.end(), "response");
+
+  expect(answer.resume().statusCode).toBe(413);
 });
 
 test("an empty push has no results", async () => {

@@ -13,7 +13,7 @@ import {
   type PullQuery,
 } from "./syncSchemas.ts";
 
-const MAX_PUSH_BYTES = 8 * 1024 * 1024;
+const MAX_PUSH_BYTES = 4 * 1024 * 1024;
 // On a page of records, this takes half the default level's time for 4% more bytes.
 const GZIP_LEVEL = 3;
 

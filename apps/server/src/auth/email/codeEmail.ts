@@ -20,9 +20,10 @@ export function codeEmail(code: string, lifetimeMinutes: number) {
 <table role="presentation" align="center" width="100%" style="max-width:440px;font-family:${FONTS}">
 <tr><td style="padding:${space.md}px 0;${textStyle("title")};font-weight:700">Cubeslip</td></tr>
 <tr><td style="padding:${space.xl}px;background:${color.card};border:1px solid ${color.hairline};
-  border-top:${space.xs}px solid ${color.action};border-radius:${radius.card}px">
+  border-radius:${radius.card}px">
 <h1 style="margin:0;${textStyle("heading")}">Your sign-in code</h1>
-<p style="padding:${space.gutter}px 0;background:${color.summary};color:${color.summaryFigure};
+<p style="margin:${space.lg}px 0;padding:${space.gutter}px 0;
+  background:${color.summary};color:${color.summaryFigure};
   border-radius:${radius.control}px;${textStyle("figure")};font-weight:700;
   letter-spacing:${space.xs}px;text-align:center">${code}</p>
 <p style="margin:0;color:${color.secondary};${textStyle("body")}">${instruction}</p>
