@@ -7,7 +7,7 @@ import { TopBar, type TopBarProps } from "./TopBar";
 
 interface Props extends Omit<TopBarProps, "title"> {
   /** Without one, the screen has no top bar. */
-  title?: string;
+  title?: TopBarProps["title"];
   children: ReactNode;
   /** The sticky bar that holds the screen's main action. It stays above the keyboard. */
   actionBar?: ReactNode;

@@ -5,7 +5,7 @@ import { G, Path, Svg } from "react-native-svg";
 import { outlinePaths } from "../model/outlinePaths";
 
 /** Lines scale with the picture, so the box looks the same at any size. */
-const LINES_PER_DIAGONAL = 260;
+const LINES_PER_DIAGONAL = 240;
 
 /** The measured box. It fills its parent and lines up with a `contain` image that does too. */
 export function BoxOverlay({ outline }: { outline: BoxOutline }) {
@@ -22,7 +22,8 @@ export function BoxOverlay({ outline }: { outline: BoxOutline }) {
             strokeWidth={linePx / 2}
             strokeDasharray={[2 * linePx, 2 * linePx]}
           />
-          <Path d={visibleEdges} stroke={overlayColors.halo} strokeWidth={1.6 * linePx} />
+          {/* Orange alone is lost on cardboard. */}
+          <Path d={visibleEdges} stroke={overlayColors.guide} strokeWidth={2 * linePx} />
           <Path d={visibleEdges} stroke={overlayColors.edge} strokeWidth={linePx} />
         </G>
       </Svg>

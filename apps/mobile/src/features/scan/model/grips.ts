@@ -1,0 +1,50 @@
+import { MARK_NAMES, TOP_MARKS, type MarkName, type Pixel } from "@cubeslip/scan-geometry";
+import { awaitedCorner, marksOf, openCorners, type GripName } from "./marking";
+import { pullableFaces, type Measured } from "./measureMarking";
+import { keptInPicture } from "./touch";
+
+/** Something on the still that a finger can take, at its place in the picture's pixels. */
+export interface Grip extends Pixel {
+  name: GripName;
+  /** An offer is where the fit expects a corner. It is no evidence until the person places it. */
+  kind: "mark" | "offer" | "handle";
+}
+
+export function gripsOf(measured: Measured): Grip[] {
+  const marks = marksOf(measured.marking);
+  const placed = MARK_NAMES.flatMap((name): Grip[] => {
+    const mark = marks[name];
+    return mark ? [{ name, kind: "mark", x: mark[0], y: mark[1] }] : [];
+  });
+  return [...placed, ...offersOf(measured), ...handlesOf(measured)];
+}
+
+/** The corner that a touch on the bare picture marks. Once a box stands, a stray touch marks none. */
+export function cornerToPlace({ marking, refused }: Measured): MarkName | undefined {
+  const mayNeedMore = refused !== undefined && marking.isBox;
+  return awaitedCorner(marking) ?? openCorners(marking, mayNeedMore ? TOP_MARKS : [])[0];
+}
+
+/** The corner that the diagram points at, and that Skip passes over. */
+export function nextCorner(measured: Measured): MarkName | undefined {
+  return cornerToPlace(measured) ?? offersOf(measured)[0]?.name;
+}
+
+function offersOf({ marking, fit }: Measured) {
+  if (!fit || awaitedCorner(marking)) return [];
+  return openCorners(marking, TOP_MARKS).flatMap((name) => {
+    const expected = fit.expectedMarks[name];
+    return expected?.visible
+      ? [{ name, kind: "offer" as const, x: expected.x, y: expected.y }]
+      : [];
+  });
+}
+
+function handlesOf({ marking, enclosure }: Measured): Grip[] {
+  if (!enclosure) return [];
+  return pullableFaces(marking).map((name) => ({
+    name,
+    kind: "handle",
+    ...keptInPicture(enclosure.handles[name], marking.still.picture),
+  }));
+}

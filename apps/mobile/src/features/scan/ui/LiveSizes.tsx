@@ -1,0 +1,49 @@
+import { formatLength, formatMargin, quantityFigure, SIDES, type Side } from "@cubeslip/freight";
+import type { Reading } from "@cubeslip/scan-geometry";
+import { StyleSheet, View } from "react-native";
+import { useDraftLengthUnit } from "@/entities/draft/model/useDraft";
+import { Text } from "@/shared/ui";
+import { useShownReading } from "../model/useScan";
+
+const LETTERS: Record<Side, string> = { length: "L", width: "W", height: "H" };
+
+/** L, W and H with their margins. Each keeps to its lines, so the row's height never changes. */
+export function LiveSizes() {
+  const reading = useShownReading();
+  return (
+    <View style={styles.row}>
+      {SIDES.map((side) => (
+        <LiveSize key={side} side={side} reading={reading} />
+      ))}
+    </View>
+  );
+}
+
+function LiveSize({ side, reading }: { side: Side; reading?: Reading }) {
+  const unit = useDraftLengthUnit();
+  const margin = reading && formatMargin(reading.marginIn[side], unit);
+  const spoken = reading ? `${formatLength(reading[`${side}In`], unit)} ${margin}` : "none yet";
+  return (
+    <View accessible aria-label={`Scanned ${side}: ${spoken}`} style={styles.size}>
+      <Text
+        variant="title"
+        color={reading ? "text" : "muted"}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {reading ? quantityFigure(reading[`${side}In`], unit) : "–"}
+      </Text>
+      <Text variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="caption" weight="bold">
+          {LETTERS[side]}
+        </Text>{" "}
+        {margin ?? unit}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: "row" },
+  size: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import { radius, size, space } from "@cubeslip/design-tokens";
+import { Pressable, View } from "react-native";
+import { stylesFor } from "@/shared/theme";
+import { Button, Icon, Text, type IconName } from "@/shared/ui";
+import { nextCorner } from "../model/grips";
+import { canSkip } from "../model/marking";
+import type { Measured } from "../model/measureMarking";
+import { useCapture } from "../model/useCapture";
+import { useScan, useScanState } from "../model/useScan";
+import { MOST_BAR_TEXT_SCALE } from "./textScale";
+
+export function MarkingActions({ held, onCaptured }: { held: Measured; onCaptured: () => void }) {
+  const styles = useStyles();
+  const scan = useScan();
+  const isFrozen = useScanState((state) => state.isFrozen);
+  const capture = useCapture(onCaptured);
+  const { marking, fit, enclosure } = held;
+  const next = nextCorner(held);
+  const skip = next && canSkip(marking, next) ? () => scan.skip(next) : undefined;
+  return (
+    <View style={styles.row}>
+      <Tool label="Retake" icon="camera-outline" onPress={scan.retake} />
+      <Tool
+        label="Undo"
+        icon="arrow-undo-outline"
+        onPress={marking.steps.length > 0 ? scan.undo : undefined}
+      />
+      {enclosure ? (
+        <Tool label="2nd view" icon="walk-outline" onPress={scan.startSecondPicture} />
+      ) : (
+        <Tool label="Skip" icon="eye-off-outline" onPress={skip} />
+      )}
+      <Button
+        label="Capture"
+        disabled={!fit && !enclosure}
+        busy={isFrozen}
+        onPress={capture}
+        style={styles.capture}
+      />
+    </View>
+  );
+}
+
+/** Without `onPress` it is greyed out. */
+function Tool({ label, icon, onPress }: { label: string; icon: IconName; onPress?: () => void }) {
+  const styles = useStyles();
+  const disabled = useScanState((state) => state.isFrozen) || !onPress;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [styles.tool, pressed && styles.pressed, disabled && styles.disabled]}
+    >
+      <Icon name={icon} />
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MOST_BAR_TEXT_SCALE}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  row: { flexDirection: "row", marginLeft: -space.sm },
+  tool: {
+    width: size.largeTarget,
+    minHeight: size.largeTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.control,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  disabled: { opacity: 0.4 },
+  capture: { flex: 1, marginLeft: space.sm, paddingHorizontal: space.xs },
+}));
