@@ -2,7 +2,7 @@ import { calculatePKCECodeChallenge, randomPKCECodeVerifier } from "openid-clien
 
 export const APP_LINK = "cubeslip://auth/callback";
 
-/** Goes through a provider's sign-in as a browser would, and stops at the link into the app. */
+/** Begins a provider's sign-in as the app would, and gives what the app needs to redeem it. */
 export async function signInAtProvider(
   server: { url: string },
   provider: string,
@@ -11,6 +11,15 @@ export async function signInAtProvider(
   const codeVerifier = randomPKCECodeVerifier();
   const codeChallenge = await calculatePKCECodeChallenge(codeVerifier);
   const query = new URLSearchParams({ codeChallenge, returnTo: APP_LINK });
+  const trip = await followProviderPages(
+    `${server.url}/auth/${provider}/start?${query}`,
+    loginForm,
+  );
+  return { ...trip, code: new URL(trip.link).searchParams.get("code"), codeVerifier };
+}
+
+/** Goes through a provider's pages as a browser would, and stops at the link into the app. */
+export async function followProviderPages(startUrl: string, loginForm: Record<string, string>) {
   const cookies = new Map<string, string>();
   const visited: string[] = [];
 
@@ -31,7 +40,7 @@ export async function signInAtProvider(
     return location ? open(new URL(location, url).href) : { url, html };
   }
 
-  const loginPage = await open(`${server.url}/auth/${provider}/start?${query}`);
+  const loginPage = await open(startUrl);
   let page = await open(loginPage.url, new URLSearchParams(loginForm));
 
   const postedTo = page.html.match(/action="(.+?)"/)?.[1];
@@ -42,6 +51,5 @@ export async function signInAtProvider(
     }
     page = await open(postedTo, form);
   }
-  const code = new URL(page.url).searchParams.get("code");
-  return { link: page.url, code, codeVerifier, visited, postedTo };
+  return { link: page.url, visited, postedTo };
 }
