@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 import { LiveSessionContext, useSessionStore } from "@/entities/session/model/useSession";
 import { DeletionProvider } from "@/features/delete-measurement/ui/DeletionProvider";
 import { SyncProvider } from "@/features/sync/ui/SyncProvider";
+import { SyncTriggers } from "@/features/sync/ui/SyncTriggers";
 import { AccountErasurePage } from "@/pages/AccountErasurePage";
 import { DraftProvider } from "./DraftProvider";
 import { UserStorageProvider } from "./UserStorageProvider";
@@ -23,6 +24,7 @@ export function SignedInStack() {
             <DeletionProvider>
               <DraftProvider>
                 <Stack screenOptions={stackOptions} />
+                <SyncTriggers />
               </DraftProvider>
             </DeletionProvider>
           )}

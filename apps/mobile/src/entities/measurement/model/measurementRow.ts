@@ -44,9 +44,37 @@ const PLAIN_FIELDS = [
 /** Select these to get a `MeasurementRow`. */
 export const ROW_COLUMNS = `${PLAIN_FIELDS.join()}, deleted, scanJson, syncState, syncError`;
 
-export function fromRow({ deleted, scanJson, ...fields }: MeasurementRow): StoredMeasurement {
-  const scan = scanJson === null ? null : (JSON.parse(scanJson) as ScanEvidence);
-  return { ...fields, deleted: deleted === 1, scan };
+/** Field by field: without a JIT, a rest or a spread of a row takes ten times as long. */
+export function measurementIn(row: MeasurementRow): Measurement {
+  return {
+    id: row.id,
+    reference: row.reference,
+    handlingUnit: row.handlingUnit,
+    pieces: row.pieces,
+    lengthIn: row.lengthIn,
+    widthIn: row.widthIn,
+    heightIn: row.heightIn,
+    enteredLengthUnit: row.enteredLengthUnit,
+    weightLbPerPiece: row.weightLbPerPiece,
+    enteredWeightUnit: row.enteredWeightUnit,
+    totalWeightLb: row.totalWeightLb,
+    cubicFeet: row.cubicFeet,
+    densityPcf: row.densityPcf,
+    freightClass: row.freightClass,
+    classStandardVersion: row.classStandardVersion,
+    captureMethod: row.captureMethod,
+    scanConfidence: row.scanConfidence,
+    snapshotRef: row.snapshotRef,
+    notes: row.notes,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
+    deleted: row.deleted === 1,
+    scan: row.scanJson === null ? null : (JSON.parse(row.scanJson) as ScanEvidence),
+  };
+}
+
+export function fromRow(row: MeasurementRow): StoredMeasurement {
+  return Object.assign(measurementIn(row), { syncState: row.syncState, syncError: row.syncError });
 }
 
 const WRITTEN_COLUMNS = [
@@ -66,12 +94,15 @@ const KEEPS_ITS_TRANSFER = `
   excluded.snapshotTransfer = 'download' AND excluded.snapshotRef = snapshotRef AND NOT deleted
   AND (snapshotTransfer = 'upload' OR excluded.updatedAt = updatedAt)`;
 
+const STORED = `(${WRITTEN_COLUMNS.join()})`;
+const INCOMING = `(${WRITTEN_COLUMNS.map((column) => `excluded.${column}`).join()})`;
+
+// Every pushed record is pulled back unchanged, and the last condition spares writing it again.
 const UNLESS_STORED_IS_NEWER = `
-  ON CONFLICT (id) DO UPDATE SET
-    ${WRITTEN_COLUMNS.map((column) => `${column} = excluded.${column}`).join()},
+  ON CONFLICT (id) DO UPDATE SET ${STORED} = ${INCOMING},
     snapshotTransfer = iif(${KEEPS_ITS_TRANSFER}, snapshotTransfer, excluded.snapshotTransfer),
     syncError = NULL, failures = 0, retryAtMs = 0
-  WHERE excluded.updatedAt >= updatedAt`;
+  WHERE excluded.updatedAt >= updatedAt AND ${STORED} IS NOT ${INCOMING}`;
 
 /**
  * Writes up to 1,000 measurements: "pending" ones from this phone, or "synced" ones from the

@@ -2,8 +2,9 @@ import { addClassTable, readClassTables } from "@/entities/class-table/model/cla
 import { putMeasurements } from "@/entities/measurement/model/measurementRow";
 import { purged } from "@/entities/measurement/model/purgedMeasurement";
 import { pullRecords, type PullAnswer } from "@/shared/api";
-import type { Topic, Transaction } from "@/shared/storage";
+import type { Topic } from "@/shared/storage";
 import { pullProgress, type PullProgress } from "./pullProgress";
+import { queueEverything } from "./serverRestore";
 import type { SyncContext } from "./syncContext";
 
 /** Fetches and stores the next page of what has changed on the server. */
@@ -29,14 +30,6 @@ export async function pullPage({ db, http, clock }: SyncContext): Promise<PullAn
     await pullProgress.put(tx, advance(progress, page, clock.nowMs()));
   });
   return page;
-}
-
-/** A server that was restored from a backup may lack anything that it once acknowledged. */
-async function queueEverything(tx: Transaction): Promise<void> {
-  await tx.run(
-    `UPDATE measurements SET syncState = 'pending', syncError = NULL, failures = 0, retryAtMs = 0,
-       snapshotTransfer = iif(snapshotRef IS NULL OR deleted, NULL, 'upload')`,
-  );
 }
 
 function advance(progress: PullProgress, page: PullAnswer, nowMs: number): PullProgress {

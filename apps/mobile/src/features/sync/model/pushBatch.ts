@@ -1,10 +1,16 @@
 import {
-  fromRow,
+  measurementIn,
   ROW_COLUMNS,
   type MeasurementRow,
 } from "@/entities/measurement/model/measurementRow";
 import { isPurged } from "@/entities/measurement/model/purgedMeasurement";
-import { failureOf, pushRecords, type Http, type PushRecordsBodyItem } from "@/shared/api";
+import {
+  failureOf,
+  pushRecords,
+  type Http,
+  type PushRecordsBodyItem,
+  type PushResult,
+} from "@/shared/api";
 import type { Transaction } from "@/shared/storage";
 import { forLargeBody } from "../api/requests";
 import { dueRows, postpone, type QueueEntry } from "./queue";
@@ -20,17 +26,7 @@ export async function pushBatch({ db, http, clock }: SyncContext): Promise<boole
   const rows = await dueRows<MeasurementRow>(db, BATCH, clock.nowMs());
   if (rows.length === 0) return false;
 
-  const { results } = await send(rows, http).catch(async (error: unknown) => {
-    // Only the server's own "no" is an error. Offline, records stay pending.
-    const { kind, message } = failureOf(error);
-    if (kind === "refused") {
-      await db.write(["measurements"], async (tx) => {
-        for (const row of rows) await markFailed(tx, row, message, clock.nowMs());
-      });
-    }
-    throw error;
-  });
-
+  const results = await send(rows, http);
   await db.write(["measurements"], async (tx) => {
     const accepted: QueuedRow[] = [];
     for (const [index, row] of rows.entries()) {
@@ -43,17 +39,21 @@ export async function pushBatch({ db, http, clock }: SyncContext): Promise<boole
   return rows.length === BATCH.limit;
 }
 
-function send(rows: QueuedRow[], http: Http) {
-  return pushRecords(
-    rows.map(toRecord),
-    rows.length > SMALL_BATCH_SIZE ? forLargeBody(http) : http,
-  );
+/** A push that fails on the server counts as refusing each record. Offline, it throws. */
+async function send(rows: QueuedRow[], http: Http): Promise<PushResult[]> {
+  const carrier = rows.length > SMALL_BATCH_SIZE ? forLargeBody(http) : http;
+  try {
+    return (await pushRecords(rows.map(toRecord), carrier)).results;
+  } catch (error) {
+    const { kind, message } = failureOf(error);
+    if (kind !== "refused") throw error;
+    return rows.map(({ id }) => ({ id, status: "refused", reason: message }));
+  }
 }
 
-function toRecord({ failures, ...row }: QueuedRow): PushRecordsBodyItem {
-  if (isPurged(row)) return { id: row.id, updatedAt: row.updatedAt, deleted: true };
-  const { syncState, syncError, ...measurement } = fromRow(row);
-  return measurement;
+function toRecord(row: MeasurementRow): PushRecordsBodyItem {
+  const { id, updatedAt } = row;
+  return isPurged(row) ? { id, updatedAt, deleted: true } : measurementIn(row);
 }
 
 // Both marks match on `updatedAt`, so a record that was edited during the push stays pending.

@@ -15,7 +15,7 @@ export function useSyncProblem(): { isOffline: boolean; message: string } | null
   const refusal = useStoredQuery(["measurements", "refusal"], readRefusal).data;
 
   if (failure?.kind === "unreachable") {
-    return { isOffline: true, message: "Offline. Sync resumes when you reconnect." };
+    return { isOffline: true, message: "No connection. Sync resumes by itself." };
   }
   if (failure && failure.kind !== "signedOut")
     return { isOffline: false, message: failure.message };

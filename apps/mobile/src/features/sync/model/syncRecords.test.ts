@@ -100,3 +100,13 @@ test("a record saved during a long restore is sent before the restore ends", asy
 
   expect(server.requests.slice(0, 3)).toContain("POST /sync/push");
 });
+
+test("a server that fails every push is still pulled from", async () => {
+  const { phone, other, server } = await sharedRecord();
+  const id = await other.save();
+  server.refuse("POST /sync/push");
+
+  await phone.save();
+
+  expect(await phone.find(id)).not.toBeNull();
+});

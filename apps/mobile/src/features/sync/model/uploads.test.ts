@@ -2,6 +2,7 @@ import { expect, test, vi } from "vitest";
 import { saveMeasurement } from "@/entities/measurement/model/measurementEdits";
 import { measurementOf } from "../../../../../../dev/sampleMeasurements.ts";
 import { twoPhones } from "../../../../../../test/support/syncingPhone.ts";
+import { serverRestores } from "./serverRestore";
 
 const UPLOAD = "PUT /media";
 const MONTH_MS = 31 * 86_400_000;
@@ -126,6 +127,21 @@ test("an edit that revives a purged record brings its picture back", async () =>
   await Promise.all([server.cleanUp(), phone.wait(MONTH_MS)]);
 
   await phone.edit(id, { notes: "still here" });
+
+  expect(await account.download(id)).toMatchObject({ snapshotRef });
+});
+
+test("an upload is made again when the server is restored before its answer arrives", async () => {
+  const { phone, account, id, snapshotRef } = await failedUpload();
+  const restore = await account.backUp();
+  phone.duringNext(UPLOAD, async () => {
+    await restore();
+    await saveMeasurement(phone.db, measurementOf(), phone.clock.nowMs());
+    await vi.waitUntil(() => serverRestores.read(phone.db), 30_000);
+  });
+
+  await phone.syncNow();
+  await phone.wait(300_000);
 
   expect(await account.download(id)).toMatchObject({ snapshotRef });
 });

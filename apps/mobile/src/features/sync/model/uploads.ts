@@ -1,6 +1,7 @@
 import { snapshotFileName } from "@/entities/snapshot/model/snapshotFiles";
 import { uploadSnapshot, wasRefusedAs } from "@/shared/api";
 import { forLargeBody, serverHasSnapshot } from "../api/requests";
+import { serverRestores } from "./serverRestore";
 import { firstDueSnapshot, type SnapshotQueue } from "./snapshotQueue";
 
 /** Every edit queues its snapshot, since the server may have purged it meanwhile. */
@@ -9,16 +10,18 @@ export const uploads: SnapshotQueue = {
 
   next: (context) => firstDueSnapshot(context, "upload"),
 
-  async transfer({ snapshots, http }, { id, snapshotRef }) {
+  async transfer({ db, snapshots, http }, { id, snapshotRef }) {
     const jpeg = await snapshots.read(snapshotFileName(snapshotRef));
     if (!jpeg) return "download";
-    if (await serverHasSnapshot(id, snapshotRef, http)) return "done";
+
+    const restoresBefore = await serverRestores.read(db);
     try {
-      await uploadSnapshot(id, jpeg, forLargeBody(http));
-      return "done";
+      const isThere = await serverHasSnapshot(id, snapshotRef, http);
+      if (!isThere) await uploadSnapshot(id, jpeg, forLargeBody(http));
     } catch (error) {
       if (wasRefusedAs("snapshot_mismatch", error)) return "mismatch";
       throw error;
     }
+    return (await serverRestores.read(db)) === restoresBefore ? "done" : "later";
   },
 };

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from "react";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useUserHttp } from "@/entities/session/model/useSession";
 import { WantedSnapshotsContext } from "@/entities/snapshot/model/useSnapshotUri";
 import { createWantedSnapshots } from "@/entities/snapshot/model/wantedSnapshots";
@@ -7,7 +7,6 @@ import { useUserStorage } from "@/shared/storage";
 import { systemClock } from "../model/clock";
 import { createSync } from "../model/createSync";
 import { UserSyncContext } from "../model/useSync";
-import { useSyncTriggers } from "../model/useSyncTriggers";
 
 /** Keeps the signed-in user's records in sync for as long as it is mounted. */
 export function SyncProvider({ children }: { children: ReactNode }) {
@@ -19,7 +18,7 @@ export function SyncProvider({ children }: { children: ReactNode }) {
     () => createSync({ db, snapshots, wantedSnapshots, http, crypto, clock: systemClock }),
     [db, snapshots, wantedSnapshots, http, crypto],
   );
-  useSyncTriggers(sync);
+  useEffect(() => () => void sync.stop(), [sync]);
 
   return (
     <UserSyncContext value={sync}>

@@ -2,10 +2,14 @@ import { useQueryClient, type QueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useDevice } from "@/shared/device";
 import { onReturnToApp } from "@/shared/lib/onReturnToApp";
-import type { Sync } from "./createSync";
+import { useSync } from "../model/useSync";
 
-/** Syncs once the first screen is drawn, and from then on at each reconnect and return to the app. */
-export function useSyncTriggers(sync: Sync): void {
+/**
+ * Mounted beside the screens. Syncs once the first of them is drawn, and from then on at each
+ * reconnect and return to the app.
+ */
+export function SyncTriggers() {
+  const sync = useSync();
   const { network } = useDevice();
   const queries = useQueryClient();
 
@@ -13,16 +17,20 @@ export function useSyncTriggers(sync: Sync): void {
     const drawn = firstScreenDrawn(queries);
     const trigger = () => void drawn.then(sync.syncNow);
     const stopWatchingApp = onReturnToApp(trigger);
-    // Losing the network triggers a try too: it is a hint, and only a request can tell.
-    const stopWatchingNetwork = network.onChange(trigger);
+    const stopWatchingNetwork = network.onChange((isConnected) => {
+      // Only a hint. When it disagrees with how the last sync went, a request finds out.
+      const lastSyncWorked = sync.lastFailure.getState() === null;
+      if (isConnected !== lastSyncWorked) trigger();
+    });
     trigger();
 
     return () => {
       stopWatchingApp();
       stopWatchingNetwork();
-      void sync.stop();
     };
   }, [sync, network, queries]);
+
+  return null;
 }
 
 async function firstScreenDrawn(queries: QueryClient): Promise<void> {
