@@ -19,4 +19,5 @@ export const size = {
   tile: 80,
   magnifier: 104,
   illustration: 168,
+  chart: 168,
 } as const;

@@ -11,6 +11,10 @@ export interface MeasurementFilter {
 
 export const NO_FILTER: MeasurementFilter = { search: "", range: null, classes: [] };
 
+export function isNarrowed({ search, range, classes }: MeasurementFilter): boolean {
+  return search !== "" || range !== null || classes.length > 0;
+}
+
 export function filterToParams({ search, range, classes }: MeasurementFilter) {
   // The router would decode a typed "%25" once more. Search reads the wide sign as the plain one.
   return { search: search.replace(/%/g, "％"), ...range, classes: classes.join() };

@@ -1,4 +1,4 @@
-import { radius, size, space, stroke } from "@cubeslip/design-tokens";
+import { radius, space, stroke } from "@cubeslip/design-tokens";
 import type { HandlingUnit } from "@cubeslip/freight";
 import { router } from "expo-router";
 import { Pressable, View, type AccessibilityProps } from "react-native";
@@ -10,8 +10,6 @@ import { cardWords } from "../model/cardWords";
 import { isLowConfidence } from "../model/isLowConfidence";
 import type { StoredMeasurement } from "../model/measurementRow";
 import { SYNC_BADGES, SyncBadge } from "./SyncBadge";
-
-const LOW_CONFIDENCE = "Low confidence";
 
 const UNIT_ICONS: Record<HandlingUnit, IconName> = {
   pallet: "layers-outline",
@@ -29,7 +27,7 @@ export function MeasurementCard({ measurement, ...screenReaderActions }: Props) 
   const styles = useStyles();
   const { id, freightClass, handlingUnit, notes, snapshotRef, syncState } = measurement;
   const { title, sizes, load, density, time } = cardWords(measurement, useToday());
-  const doubt = isLowConfidence(measurement) && LOW_CONFIDENCE;
+  const doubt = isLowConfidence(measurement) && "Low confidence";
   const spoken = [title, `class ${freightClass}`, doubt, density, sizes, load, time];
   return (
     <Pressable
@@ -42,34 +40,40 @@ export function MeasurementCard({ measurement, ...screenReaderActions }: Props) 
       <View style={styles.main}>
         <SnapshotThumbnail snapshotRef={snapshotRef} fallbackIcon={UNIT_ICONS[handlingUnit]} />
         <View style={styles.facts}>
-          <Text weight="semibold">{title}</Text>
-          <Text variant="detail" color="secondary">
-            {sizes}
-          </Text>
+          <View style={[styles.line, styles.onBaseline]}>
+            <Text weight="semibold" style={styles.lead}>
+              {title}
+            </Text>
+            <View style={[styles.freightClass, styles.onBaseline]}>
+              <Text variant="caption" color="muted">
+                Class
+              </Text>
+              <Text variant="title">{freightClass}</Text>
+            </View>
+          </View>
+          <View style={[styles.line, styles.onBaseline]}>
+            <Text variant="detail" color="secondary" style={styles.lead}>
+              {sizes}
+            </Text>
+            <Text variant="caption" color="muted">
+              {density}
+            </Text>
+          </View>
           <Text variant="detail" color="secondary">
             {load}
           </Text>
         </View>
-        <View style={styles.rating}>
-          <Text variant="caption" color="muted">
-            Class
-          </Text>
-          <Text variant="title">{freightClass}</Text>
-          <Text variant="caption" color="muted">
-            {density}
-          </Text>
-        </View>
       </View>
+      {doubt && <Badge label={doubt} tone="warning" icon="warning-outline" />}
       {notes !== "" && (
         <Text variant="detail" color="muted" numberOfLines={1}>
           {notes}
         </Text>
       )}
-      <View style={styles.footer}>
-        <Text variant="caption" color="muted" style={styles.time}>
+      <View style={styles.line}>
+        <Text variant="caption" color="muted" style={styles.lead}>
           {time}
         </Text>
-        {doubt && <Badge label={doubt} tone="warning" icon="warning-outline" />}
         <SyncBadge state={syncState} />
       </View>
     </Pressable>
@@ -86,9 +90,11 @@ const useStyles = stylesFor((colors) => ({
     backgroundColor: colors.card,
   },
   pressed: { backgroundColor: colors.pressed },
-  main: { flexDirection: "row", gap: space.md },
-  facts: { flex: 1, minWidth: size.tile },
-  rating: { alignItems: "flex-end" },
-  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
-  time: { flexGrow: 1 },
+  main: { flexDirection: "row", alignItems: "center", gap: space.md },
+  facts: { flex: 1 },
+  // With large text or a long reference, the right-hand part drops to a line of its own.
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
+  lead: { flexGrow: 1, flexShrink: 1 },
+  onBaseline: { alignItems: "baseline" },
+  freightClass: { flexDirection: "row", gap: space.xs },
 }));

@@ -5,11 +5,14 @@ import type { Database } from "@/shared/storage";
 const UNDO_MS = 5000;
 
 interface DeletionState {
+  /** The one row that is swiped open. */
+  swipedId: string | null;
   /** The run of quick deletes that Undo brings back. Each one restarts the five seconds. */
   undoableIds: string[];
   /** What Undo could not bring back. These wait for Retry with no time limit. */
   unrestoredIds: string[];
   deleteFailed: boolean;
+  swipe(id: string | null): void;
   /** Resolves to whether the measurement was deleted. */
   remove(id: string): Promise<boolean>;
   undo(): Promise<void>;
@@ -40,9 +43,11 @@ export function createDeletionStore(db: Database) {
     }
 
     return {
+      swipedId: null,
       undoableIds: [],
       unrestoredIds: [],
       deleteFailed: false,
+      swipe: (swipedId) => set({ swipedId }),
       async remove(id) {
         const deleted = await tryToSet(id, true);
         set({ deleteFailed: !deleted });

@@ -1,0 +1,31 @@
+import { size } from "@cubeslip/design-tokens";
+import { AwaitingRestore } from "@/entities/measurement/ui/AwaitingRestore";
+import { NoMeasurementsYet } from "@/entities/measurement/ui/NoMeasurementsYet";
+import { useRecentWork } from "@/features/recent-work/model/useRecentWork";
+import { LatestMeasurements } from "@/features/recent-work/ui/LatestMeasurements";
+import { TodayCard } from "@/features/recent-work/ui/TodayCard";
+import { useIsRestoring } from "@/features/sync/model/useSync";
+import { PendingBanner } from "@/features/sync/ui/PendingBanner";
+import { BrandMark, Loaded } from "@/shared/ui";
+import { ScreenFrame } from "@/widgets/screen-frame";
+import { StartButtons } from "@/widgets/start-buttons/StartButtons";
+
+export function HomePage() {
+  const recentWork = useRecentWork();
+  const whenEmpty = useIsRestoring() ? <AwaitingRestore /> : <NoMeasurementsYet />;
+  return (
+    <ScreenFrame title="Cubeslip" inTab leading={<BrandMark size={size.largeIcon} />}>
+      <Loaded query={recentWork}>
+        {({ totals, latest }) => (
+          <>
+            <TodayCard totals={totals} />
+            <StartButtons />
+            {/* Below the buttons, so that they never move under a finger when a sync ends. */}
+            <PendingBanner />
+            {latest.length > 0 ? <LatestMeasurements measurements={latest} /> : whenEmpty}
+          </>
+        )}
+      </Loaded>
+    </ScreenFrame>
+  );
+}
