@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { configure, fireEvent, render, screen } from "@testing-library/react-native";
+import { configure, fireEventAsync, render, screen } from "@testing-library/react-native";
 import { getMockContext } from "expo-router/testing-library";
 import { ExpoRoot } from "expo-router";
 import { saveMeasurement } from "@/entities/measurement/model/measurementEdits";
@@ -14,11 +14,11 @@ configure({ asyncUtilTimeout: 20_000 });
 const routes = getMockContext("./apps/mobile/app");
 
 /** Starts the app on its real routes. `screen.unmount()` kills it, and it can be started again. */
-export function startApp(phone) {
+export function startApp(phone, location = "/") {
   // Not `renderRouter`: it turns fake timers on, and these tests wait for real SQLite and HTTP.
   render(
     <DeviceContext value={phone}>
-      <ExpoRoot context={routes} location="/" />
+      <ExpoRoot context={routes} location={location} />
     </DeviceContext>,
   );
 }
@@ -63,16 +63,16 @@ function someSession() {
 
 /** Waits until the button with this label is there and enabled, and presses it. */
 export async function press(name, role = "button") {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export async function openTab(title) {
-  fireEvent.press(await screen.findByLabelText(title));
+  await fireEventAsync.press(await screen.findByLabelText(title));
 }
 
 /** Types into each labelled field in turn: `fill({ Length: "48", Width: "40" })`. */
 export async function fill(textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
+    await fireEventAsync.changeText(await screen.findByLabelText(label), text);
   }
 }

@@ -1,1 +1,4 @@
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+
+// SQLite, HTTP and timers are real here, so screens also update between a test's steps.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));

@@ -3,7 +3,7 @@ import type { Sqlite } from "@/shared/device";
 
 export const sqlite: Sqlite = {
   async open(fileName) {
-    // Android closes a shared handle as soon as any object that holds it is collected.
+    // Android closes a shared handle once one of the objects that hold it is collected.
     const database = await openDatabaseAsync(fileName, { useNewConnection: true });
     return {
       exec: (sql) => database.execAsync(sql),
