@@ -57,9 +57,9 @@ function WholeReceipt({ measurement, table }: Receipt) {
       <ReceiptHead measurement={measurement} />
       <ShipmentLink measurementId={measurement.id} />
       <ReceiptDetails measurement={measurement} />
-      <CalculationCard measurement={measurement} table={table} />
       <RatingAdvice measurement={measurement} table={table} />
       <NonStackableNote measurement={measurement} table={table} />
+      <CalculationCard measurement={measurement} table={table} />
     </>
   );
 }

@@ -56,5 +56,5 @@ export function ReceiptHead({ measurement }: { measurement: StoredMeasurement })
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -1,6 +1,6 @@
 import type { Measurement } from "@cubeslip/freight";
+import { METHOD_NAMES } from "@/entities/measurement/model/captureWords";
 import { HANDLING_UNIT_LABELS } from "@/entities/measurement/model/labels";
-import { METHOD_LABELS } from "@/entities/receipt/model/receiptFacts";
 import { cubeCell, labelCell, localTimeCell, numberCell, typedTextCell, type Cell } from "./cells";
 
 /** A blank cell is undefined. */
@@ -19,7 +19,7 @@ const COLUMNS: Record<string, (measurement: Measurement) => Cell | undefined> = 
   "Density (pcf)": ({ densityPcf }) => numberCell(densityPcf, "0.00"),
   // A number, so that the filter row lists 85, 92.5, 100.
   Class: ({ freightClass }) => numberCell(Number(freightClass)),
-  Method: ({ captureMethod }) => labelCell(METHOD_LABELS[captureMethod]),
+  Method: ({ captureMethod }) => labelCell(METHOD_NAMES[captureMethod]),
   Notes: ({ notes }) => typedTextCell(notes),
 };
 

@@ -24,7 +24,7 @@ const TEMPLATE = `<!doctype html>
     </div>
     <p class="class">{{classLabel}} <b>{{freightClass}}</b> {{density}}</p>
   </header>
-  <div class="evidence">
+  <div class="evidence {{#photoBase64}}with-photo{{/photoBase64}}">
     {{#photoBase64}}
     <figure>
       <img alt="Snapshot" src="data:image/jpeg;base64,{{{photoBase64}}}">

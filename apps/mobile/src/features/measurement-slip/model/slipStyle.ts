@@ -28,13 +28,13 @@ header { display: flex; gap: ${space.xl}px; }
 }
 .class b { display: block; font-size: 36px; line-height: 42px; color: ${colors.summaryFigure}; }
 
-.evidence { display: flex; flex: 0 1 auto; min-height: 0; gap: ${space.xl}px; }
-.facts { flex: 1; }
+.evidence { display: flex; gap: ${space.xl}px; }
+.with-photo { flex-basis: 400px; }
+.facts { flex: 1; display: grid; }
 figure {
   position: relative; width: 300px; overflow: hidden;
   border-radius: ${radius.control}px; background: ${colors.inset};
 }
-figure::before { content: ""; display: block; height: 400px; }
 figure > * { position: absolute; top: 0; width: 100%; height: 100%; object-fit: contain; }
 figure path { fill: none; stroke-linecap: round; vector-effect: non-scaling-stroke; }
 figure .faces { fill: ${overlayColors.face}; }
@@ -43,7 +43,7 @@ figure .faces { fill: ${overlayColors.face}; }
 .edges { stroke: ${overlayColors.edge}; stroke-width: 2; }
 
 table { width: 100%; border-collapse: collapse; }
-th, td { padding: 3px 0; border-bottom: 1px solid ${colors.hairline}; vertical-align: top; }
+th, td { padding: 2px 0; border-bottom: 1px solid ${colors.hairline}; }
 th { padding-right: ${space.md}px; text-align: left; white-space: nowrap; font-weight: 400; color: ${colors.muted}; }
 td:last-child { text-align: right; font-weight: 600; }
 .warning { font-weight: 600; color: ${colors.warning}; }
