@@ -5,12 +5,12 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { createSessionStore } from "@/entities/session/model/sessionStore";
 import { SessionContext } from "@/entities/session/model/useSession";
+import { UnreadableSession } from "@/entities/session/ui/UnreadableSession";
 import { SignInProvider } from "@/features/sign-in/ui/SignInProvider";
 import { useDevice } from "@/shared/device";
 import { onReturnToApp } from "@/shared/lib/onReturnToApp";
 import { stylesFor } from "@/shared/theme";
 import { useBundledFonts } from "@/shared/theme/useBundledFonts";
-import { ErrorState } from "@/shared/ui";
 import { useStackOptions } from "./useStackOptions";
 
 /** Shows the signed-in or the signed-out group of routes. */
@@ -22,16 +22,14 @@ export function RootStack() {
   const fontsReady = useBundledFonts();
   const stackOptions = useStackOptions();
 
-  useEffect(() => {
-    void restore();
-    // An app that started on a locked iPhone can read its tokens once it comes to the front.
-    return onReturnToApp(restore);
-  }, [restore]);
+  useEffect(() => void restore(), [restore]);
+  // An app that started on a locked iPhone can read its tokens once it comes to the front.
+  useEffect(() => (status === "ready" ? undefined : onReturnToApp(restore)), [status, restore]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="auto" />
-      {fontsReady && status === "unreadable" && <ErrorState onRetry={restore} />}
+      {fontsReady && status === "unreadable" && <UnreadableSession sessions={sessions} />}
       {fontsReady && status === "ready" && (
         <SessionContext value={sessions}>
           <SignInProvider>

@@ -103,9 +103,9 @@ const useStyles = stylesFor((colors) => ({
   },
   wrapping: { flexWrap: "wrap", alignContent: "center", rowGap: space.xs },
   words: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 1 },
-  half: { flexGrow: 1, flexShrink: 1, minWidth: "45%" },
-  hint: { width: "100%" },
+  value: { maxWidth: "100%" },
+  half: { flexGrow: 1, flexShrink: 1, minWidth: "47%" },
+  hint: { width: "100%", paddingBottom: space.sm },
   notice: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   pressed: { backgroundColor: colors.pressed },
 }));

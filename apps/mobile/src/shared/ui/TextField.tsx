@@ -10,6 +10,8 @@ interface Props extends Omit<TextInputProps, "style"> {
   label: string;
   /** For a field whose placeholder names it, such as search. Screen readers still get the label. */
   labelHidden?: boolean;
+  /** Large, spaced characters, for a code that is copied by eye. */
+  spaced?: boolean;
   icon?: IconName;
   unit?: string;
   /** Buttons inside the field, after the text. */
@@ -21,7 +23,7 @@ interface Props extends Omit<TextInputProps, "style"> {
 }
 
 export function TextField(props: Props) {
-  const { label, labelHidden, icon, unit, trailing, hint, error, style, ...input } = props;
+  const { label, labelHidden, spaced, icon, unit, trailing, hint, error, style, ...input } = props;
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
@@ -54,7 +56,7 @@ export function TextField(props: Props) {
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, input.multiline && styles.multiline, spaced && styles.spaced]}
         />
         {unit !== undefined && (
           <Text aria-hidden variant="detail" color="muted" style={styles.unit}>
@@ -108,5 +110,12 @@ const useStyles = stylesFor((colors) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 2 * size.target, paddingVertical: space.md, textAlignVertical: "top" },
+  spaced: {
+    minHeight: size.largeTarget,
+    fontFamily: typeScale.title.fontFamily,
+    fontSize: typeScale.title.fontSize,
+    letterSpacing: space.sm,
+    textAlign: "center",
+  },
   unit: { paddingRight: space.md },
 }));

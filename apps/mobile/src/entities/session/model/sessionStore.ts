@@ -12,6 +12,8 @@ interface SessionState {
   /** How the last session ended, for Sign-in to explain. */
   ending: { reason: EndReason; email: string } | null;
   restore(): Promise<void>;
+  /** The way out for a phone whose secure store stays unreadable. */
+  giveUpRestoring(): void;
   begin(session: StoredSession): Promise<void>;
 }
 
@@ -42,6 +44,7 @@ export function createSessionStore(device: Pick<DeviceServices, "secrets" | "fil
         if (stored) open(stored);
         set({ status: "ready" });
       },
+      giveUpRestoring: () => set({ status: "ready" }),
       async begin({ accessToken, refreshToken, user: { id, email } }) {
         const stored = { accessToken, refreshToken, user: { id, email } };
         await get().session?.signOut();

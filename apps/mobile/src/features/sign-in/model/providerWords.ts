@@ -7,7 +7,7 @@ export function describeReturnError(provider: Provider, error: string | undefine
   switch (error) {
     case "unverified_email":
       return {
-        title: `${name} has not verified your email`,
+        title: `${name} cannot confirm that email`,
         message: "Choose another account, or sign in with an emailed code.",
       };
     case "expired":

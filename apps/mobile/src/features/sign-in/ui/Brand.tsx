@@ -1,14 +1,17 @@
 import { size, space } from "@cubeslip/design-tokens";
 import { useSyncExternalStore } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { BrandMark, Text } from "@/shared/ui";
+
+const SHARE_OF_SCREEN = 0.25;
 
 /** Gives way to the keyboard, so that a small phone still shows the field and its button. */
 export function Brand() {
   const isTyping = useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());
+  const { height } = useWindowDimensions();
   if (isTyping) return null;
   return (
-    <View style={styles.brand}>
+    <View style={[styles.brand, { minHeight: SHARE_OF_SCREEN * height }]}>
       <View style={styles.name}>
         <BrandMark size={size.thumbnail} />
         <Text role="heading" variant="display">
@@ -29,7 +32,7 @@ function onKeyboardChange(listener: () => void) {
 }
 
 const styles = StyleSheet.create({
-  brand: { gap: space.md, paddingVertical: space.md },
+  brand: { justifyContent: "flex-end", gap: space.md, paddingVertical: space.md },
   name: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -24,6 +24,7 @@ export function CodeStep() {
         label="Code"
         value={code}
         error={fieldError}
+        spaced
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -9,7 +9,6 @@ export function EmailStep() {
     <>
       <TextField
         label="Email"
-        placeholder="name@company.com"
         hint="No password: we send you a six-digit code."
         value={email}
         error={fieldError}
