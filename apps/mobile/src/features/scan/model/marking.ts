@@ -47,6 +47,10 @@ export function staysWithinPallet({ choice, load }: Marking): boolean {
   return choice.kind === "pallet" && load === "within";
 }
 
+export function hasPulledTop({ steps }: Marking): boolean {
+  return steps.some(({ name }) => name === "top");
+}
+
 /** The evidence: where the person last put each corner that the scale and the load call for. */
 export function marksOf(marking: Marking): Marks {
   const marks: Marks = {};

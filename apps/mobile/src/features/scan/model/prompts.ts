@@ -1,6 +1,6 @@
 import { CORNER_WORDS, type Face, type PhoneHeightScale } from "@cubeslip/scan-geometry";
 import { nextCorner, type Grip } from "./grips";
-import { awaitedCorner, isFace, type Marking } from "./marking";
+import { awaitedCorner, hasPulledTop, isFace, type Marking } from "./marking";
 import type { Measured } from "./measureMarking";
 import type { ScaleChoice } from "./scaleChoice";
 
@@ -16,7 +16,11 @@ const FACE_WORDS: Record<Face, string> = {
 export function promptFor(held: Measured): string {
   const awaited = awaitedCorner(held.marking);
   if (awaited) return `Mark the ${CORNER_WORDS[awaited]}`;
-  if (held.enclosure) return "Pull the box until it encloses the load";
+  if (held.enclosure) {
+    return hasPulledTop(held.marking)
+      ? "Pull the box until it encloses the load"
+      : "Pull the box's top to the load's highest point";
+  }
   if (!held.fit && !held.refused) return "Set the length of the known edge";
 
   const next = nextCorner(held);

@@ -6,8 +6,9 @@ import {
   type LengthUnit,
 } from "@cubeslip/freight";
 import type { EdgeScale, PhoneHeightScale, Scale } from "@cubeslip/scan-geometry";
+import { SCALE_NAMES } from "@/entities/measurement/model/captureWords";
 
-export type Rectangle = { lengthIn: number; widthIn: number };
+type Rectangle = { lengthIn: number; widthIn: number };
 
 /** What the person says gives the picture its size. */
 export type ScaleChoice =
@@ -23,13 +24,6 @@ export const STANDARD_SIZES = {
     { label: "A4", lengthIn: toStored(29.7, "cm"), widthIn: toStored(21, "cm") },
   ],
 } as const;
-
-export const SCALE_NAMES = {
-  pallet: "Pallet",
-  sheet: "Paper sheet",
-  edge: "Known edge",
-  phoneHeight: "Phone height",
-};
 
 export const EDGE_NAMES = { left: "Left edge", right: "Right edge", height: "Upright edge" };
 

@@ -7,7 +7,7 @@ import {
 } from "@cubeslip/scan-geometry";
 import { createStore } from "zustand";
 import { cornerToPlace } from "./grips";
-import { withStep, type GripName, type Marking } from "./marking";
+import { hasPulledTop, withStep, type GripName, type Marking } from "./marking";
 import { measureDrag, measureMarking, type Measured } from "./measureMarking";
 import { fromNextCorner, type ScaleChoice } from "./scaleChoice";
 import type { ScanHabits } from "./scanHabits";
@@ -105,8 +105,11 @@ export function measuredNow({ held, drag }: ScanState): Measured | null {
 
 /** The sizes as they stand, not rounded; undefined until the marks make a box. */
 export function readingOf(state: ScanState): Reading | undefined {
-  const { fit, enclosure } = measuredNow(state) ?? {};
-  const firstView = state.first?.enclosure;
+  const now = measuredNow(state);
+  if (!now) return undefined;
+  const { fit, enclosure, marking } = now;
+  // Boxes start at the same height in both pictures, so one that nobody pulled confirms nothing.
+  const firstView = hasPulledTop(marking) ? state.first?.enclosure : undefined;
   return enclosure && firstView ? crossCheck(firstView, enclosure) : (enclosure ?? fit);
 }
 

@@ -3,7 +3,7 @@ import { Pressable, View } from "react-native";
 import { stylesFor } from "@/shared/theme";
 import { Button, Icon, Text, type IconName } from "@/shared/ui";
 import { nextCorner } from "../model/grips";
-import { canSkip } from "../model/marking";
+import { canSkip, hasPulledTop } from "../model/marking";
 import type { Measured } from "../model/measureMarking";
 import { useCapture } from "../model/useCapture";
 import { useScan, useScanState } from "../model/useScan";
@@ -26,7 +26,11 @@ export function MarkingActions({ held, onCaptured }: { held: Measured; onCapture
         onPress={marking.steps.length > 0 ? scan.undo : undefined}
       />
       {enclosure ? (
-        <Tool label="2nd view" icon="walk-outline" onPress={scan.startSecondPicture} />
+        <Tool
+          label="2nd view"
+          icon="walk-outline"
+          onPress={hasPulledTop(marking) ? scan.startSecondPicture : undefined}
+        />
       ) : (
         <Tool label="Skip" icon="eye-off-outline" onPress={skip} />
       )}

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDraftLengthUnit } from "@/entities/draft/model/useDraft";
+import { SCALE_NAMES } from "@/entities/measurement/model/captureWords";
 import { useDevice } from "@/shared/device";
 import { Button, Chip, ChipGroup, Sheet, Text } from "@/shared/ui";
 import { scaleHint } from "../model/prompts";
-import { SCALE_NAMES } from "../model/scaleChoice";
 import { choiceOf, scaleFormOf, type ScaleForm } from "../model/scaleForm";
 import { useChooseScale } from "../model/useChooseScale";
 import { useScanState } from "../model/useScan";

@@ -1,6 +1,7 @@
 import { radius, space } from "@cubeslip/design-tokens";
 import { CONFIDENT, type Reading } from "@cubeslip/scan-geometry";
 import { View } from "react-native";
+import { formatConfidence } from "@/entities/measurement/model/captureWords";
 import { LOW_CONFIDENCE_WARNING } from "@/entities/measurement/model/labels";
 import { stylesFor } from "@/shared/theme";
 import { Icon, Text, useAnnouncement } from "@/shared/ui";
@@ -26,8 +27,7 @@ export function ScanVerdict({ held }: { held: Measured }) {
 
 function Confidence({ reading: { confidence, advice } }: { reading: Reading }) {
   const styles = useStyles();
-  // Rounded down, so that a scan under the warning's limit never shows as on it.
-  const percent = `${Math.floor(confidence * 100)}%` as const;
+  const percent = formatConfidence(confidence);
   if (confidence < CONFIDENT) {
     return (
       <View accessible>
