@@ -6,12 +6,14 @@ import { useControls } from "../controls";
 import { encodeJpeg } from "../encodeJpeg";
 import { DOCK_SCENES, SCENE_LENS_MM } from "../scene/dockScenes";
 
+const EXPOSURE_MS = 300;
 const BARCODE_READ_MS = 1000;
 
 async function takePicture(onExposed?: () => void): Promise<Picture> {
   const { camera, photo, scene } = useControls.getState();
   if (camera === "failing") throw new Error("The capture failed, as the Camera control asks.");
   const still = await encodeJpeg((photo ?? DOCK_SCENES[scene].photo).uri);
+  await new Promise((resolve) => setTimeout(resolve, EXPOSURE_MS));
   onExposed?.();
   return {
     ...still,

@@ -37,6 +37,8 @@ function Viewfinder({ ref, style, onReady, onUnavailable, onBarcode }: Viewfinde
       ref={view}
       style={style}
       animateShutter={false}
+      // Or an iPhone with its rotation lock on would not turn a sideways still upright.
+      responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
       onMountError={onUnavailable}
       barcodeScannerSettings={onBarcode && LABEL_BARCODES}
