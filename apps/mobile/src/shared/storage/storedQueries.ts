@@ -4,9 +4,13 @@ import { useDatabase } from "./useUserStorage";
 
 /** The cache of what screens read from one user's database. A write reloads its topic's queries. */
 export function createStoredQueries(db: Database): QueryClient {
-  const local = { networkMode: "always", retry: false, gcTime: 0 } as const;
+  const local = { networkMode: "always", retry: false } as const;
   const queries = new QueryClient({
-    defaultOptions: { queries: { ...local, staleTime: Infinity }, mutations: local },
+    defaultOptions: {
+      queries: { ...local, staleTime: Infinity, gcTime: 0 },
+      // Not 0: a mutation that outlives its screen is polled at this interval.
+      mutations: { ...local, gcTime: 250 },
+    },
   });
   db.onWrite((topic) => {
     // Invalidating alone would let a first load that began before the write stand.
