@@ -5,8 +5,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { createSessionStore } from "@/entities/session/model/sessionStore";
 import { SessionContext } from "@/entities/session/model/useSession";
-import { UnreadableSession } from "@/entities/session/ui/UnreadableSession";
 import { SignInProvider } from "@/features/sign-in/ui/SignInProvider";
+import { UnreadableSessionPage } from "@/pages/UnreadableSessionPage";
 import { useDevice } from "@/shared/device";
 import { onReturnToApp } from "@/shared/lib/onReturnToApp";
 import { stylesFor } from "@/shared/theme";
@@ -29,7 +29,7 @@ export function RootStack() {
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="auto" />
-      {fontsReady && status === "unreadable" && <UnreadableSession sessions={sessions} />}
+      {fontsReady && status === "unreadable" && <UnreadableSessionPage sessions={sessions} />}
       {fontsReady && status === "ready" && (
         <SessionContext value={sessions}>
           <SignInProvider>
