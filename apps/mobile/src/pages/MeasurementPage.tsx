@@ -4,13 +4,14 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useReceipt, type Receipt } from "@/entities/receipt/model/useReceipt";
 import { CalculationCard } from "@/entities/receipt/ui/CalculationCard";
+import { NoLongerHere } from "@/entities/receipt/ui/NoLongerHere";
 import { NonStackableNote } from "@/entities/receipt/ui/NonStackableNote";
 import { ReceiptDetails } from "@/entities/receipt/ui/ReceiptDetails";
 import { ReceiptHead } from "@/entities/receipt/ui/ReceiptHead";
 import { ShipmentLink } from "@/entities/shipment/ui/ShipmentLink";
 import { useDeleteMeasurement } from "@/features/delete-measurement/model/useDeleteMeasurement";
 import { useStartMeasurement } from "@/features/start-measurement/model/useStartMeasurement";
-import { Button, EmptyState, IconButton, Loaded } from "@/shared/ui";
+import { Button, IconButton, Loaded } from "@/shared/ui";
 import { RatingAdvice } from "@/widgets/rating-advice/RatingAdvice";
 import { ScreenFrame } from "@/widgets/screen-frame";
 import { ShareButton } from "@/widgets/share-panel/ShareButton";
@@ -45,7 +46,16 @@ export function MeasurementPage() {
       actionBar={receipt && <EditAndShare {...receipt} />}
     >
       <Loaded query={{ ...query, data: receipt }}>
-        {(found) => (found ? <WholeReceipt {...found} /> : <Gone />)}
+        {(found) =>
+          found ? (
+            <WholeReceipt {...found} />
+          ) : (
+            <NoLongerHere
+              subject="measurement"
+              reason="It may have been deleted on another device."
+            />
+          )
+        }
       </Loaded>
     </ScreenFrame>
   );
@@ -77,19 +87,6 @@ function EditAndShare({ measurement }: Receipt) {
       />
       <ShareButton subject={measurement} style={styles.action} />
     </View>
-  );
-}
-
-function Gone() {
-  return (
-    <EmptyState
-      icon="trash-outline"
-      tone="neutral"
-      title="This measurement is no longer here"
-      message="It may have been deleted on another device."
-    >
-      <Button label="Open History" kind="secondary" onPress={() => router.dismissTo("/history")} />
-    </EmptyState>
   );
 }
 

@@ -1,8 +1,9 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
+import { NoLongerHere } from "@/entities/receipt/ui/NoLongerHere";
 import { useShipment } from "@/entities/shipment/model/readShipment";
 import { ShipmentList } from "@/entities/shipment/ui/ShipmentList";
 import { SurchargeNotes } from "@/features/surcharge-notes/ui/SurchargeNotes";
-import { Button, EmptyState, Loaded } from "@/shared/ui";
+import { Loaded } from "@/shared/ui";
 import { ScreenFrame } from "@/widgets/screen-frame";
 import { ShareButton } from "@/widgets/share-panel/ShareButton";
 
@@ -23,23 +24,13 @@ export function ShipmentPage() {
               <SurchargeNotes loads={shipment.units} />
             </ShipmentList>
           ) : (
-            <NoShipment />
+            <NoLongerHere
+              subject="shipment"
+              reason="Its measurements were deleted, or the reference was removed."
+            />
           )
         }
       </Loaded>
     </ScreenFrame>
-  );
-}
-
-function NoShipment() {
-  return (
-    <EmptyState
-      icon="albums-outline"
-      tone="neutral"
-      title="No shipment here"
-      message="Its measurements were deleted, or the reference was removed."
-    >
-      <Button label="Open History" kind="secondary" onPress={() => router.dismissTo("/history")} />
-    </EmptyState>
   );
 }

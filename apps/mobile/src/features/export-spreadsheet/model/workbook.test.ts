@@ -122,3 +122,9 @@ test("a column is as wide as its longest entry", () => {
 test("long notes do not make their column wider than a screen", () => {
   expect(sheetIn(workbookWith({ notes: "x".repeat(500) }))["!cols"][12].width).toBeLessThan(70);
 });
+
+test("only a row whose notes have several lines is made taller", () => {
+  const rows = sheetIn(workbookWith({ notes: "a" }, { notes: "a\nb\nc" }))["!rows"];
+
+  expect(Array.from(rows, (row) => row?.hpt)).toEqual([undefined, undefined, 48]);
+});

@@ -1,5 +1,5 @@
 // SheetJS's module build. Its main one also loads half a megabyte of code pages for old formats.
-import { utils, writeXLSX, type AOA2SheetOpts } from "xlsx/xlsx.mjs";
+import { utils, writeXLSX, type AOA2SheetOpts, type RowInfo } from "xlsx/xlsx.mjs";
 import type { Bytes } from "@/shared/device";
 import type { Cell } from "./cells";
 import { HEADINGS, type SheetRow } from "./measurementSheet";
@@ -19,6 +19,9 @@ const WIDEST_COLUMN = 60;
 /** Spreadsheets round an unformatted number to this many characters. */
 const WIDEST_PLAIN_NUMBER = 11;
 
+const LINE_HEIGHT_PT = 16;
+const TALLEST_ROW_LINES = 10;
+
 /** An XLSX file of one sheet: the headings as a filter row, then `rows`. */
 export function workbookOf(rows: SheetRow[]): Bytes {
   const sheet = utils.aoa_to_sheet([HEADINGS, ...rows], DENSE);
@@ -27,11 +30,18 @@ export function workbookOf(rows: SheetRow[]): Bytes {
   sheet["!cols"] = HEADINGS.map((heading, column) => ({
     wch: Math.max(heading.length + FILTER_BUTTON_WIDTH, fittedWidth(rows, column)),
   }));
+  sheet["!rows"] = [{}, ...rows.map(fittedHeight)];
 
   const book = utils.book_new();
   utils.book_append_sheet(book, sheet, "Measurements");
   // Shared strings are for Numbers on iOS. On a phone, a "buffer" is a plain Uint8Array.
   return writeXLSX(book, { type: "buffer", bookSST: true, compression: true });
+}
+
+/** The last column holds the notes. In a low row, LibreOffice shows only their last line. */
+function fittedHeight(row: SheetRow): RowInfo {
+  const lineCount = String(row.at(-1)?.v ?? "").split("\n").length;
+  return lineCount > 1 ? { hpt: Math.min(lineCount, TALLEST_ROW_LINES) * LINE_HEIGHT_PT } : {};
 }
 
 function fittedWidth(rows: SheetRow[], column: number): number {
