@@ -12,7 +12,6 @@ let phone;
 
 beforeEach(async () => {
   server = await startFakeServer();
-  phone = testPhone({ serverUrl: server.url });
 });
 
 afterEach(() => server.close());
@@ -23,6 +22,7 @@ const lastQuestion = () => phone.dialogs.confirm.mock.lastCall[0];
 
 /** Opens Settings offline, with one measurement pending. */
 async function openSettings() {
+  phone = testPhone({ serverUrl: server.url });
   phone.network.setConnected(false);
   const session = server.signIn(EMAIL);
   const measurements = [measurementOf({ reference: "PRO 4711" })];
@@ -99,6 +99,20 @@ describe("signing out", () => {
     await waitFor(() => expect(phone.dialogs.confirm).toHaveBeenCalled());
     await screen.findByRole("button", { name: "Sign out", busy: false });
     expect(await phone.secrets.get("session")).not.toBeNull();
+  });
+
+  test("asks nothing when its last sync finds the sign-in expired", async () => {
+    await openSettings();
+    reconnect();
+    await screen.findByLabelText("Pending: 0");
+    const release = server.hold("");
+    await press("Sign out");
+
+    server.expireSessions();
+    release();
+
+    await findSignIn();
+    expect(phone.dialogs.confirm).not.toHaveBeenCalled();
   });
 
   test("keeps unsent work, which syncs when its owner returns", async () => {

@@ -20,7 +20,7 @@ export type RequestFailure =
 export class SignInEnded extends Error {}
 
 export function failureOf(error: unknown): RequestFailure {
-  // Requests are cancelled when their sign-in ends.
+  // A request is cancelled only when its sign-in ends or the signed-in screens close.
   if (error instanceof SignInEnded || isCancel(error)) {
     return { kind: "signedOut", message: "Sign in to continue." };
   }

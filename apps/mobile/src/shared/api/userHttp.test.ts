@@ -127,6 +127,14 @@ test.each([
   expect(onLost).not.toHaveBeenCalled();
 });
 
+test("a request that its caller cancels, as a stopping sync does, ends no sign-in", async () => {
+  const { http, onLost } = await signedIn();
+
+  await expect(http({ url: "/sync/pull", signal: AbortSignal.abort() })).rejects.toThrow();
+
+  expect(onLost).not.toHaveBeenCalled();
+});
+
 test("a phone that was away when its account was deleted learns of it by the refresh", async () => {
   const { http, pull, onLost } = await signedIn();
   await deleteAccount(http);

@@ -41,7 +41,9 @@ export function createUserHttp(
       await onRenewed?.(renewed);
       tokens = renewed;
     } catch (error) {
-      throw wasRefusedAs("unauthorized", error) ? new SignInEnded() : error;
+      if (!wasRefusedAs("unauthorized", error)) throw error;
+      onLost?.("signedOut");
+      throw new SignInEnded();
     } finally {
       renewal = null;
     }
@@ -61,8 +63,7 @@ export function createUserHttp(
 
   return (request) =>
     sendRenewingOnce(request).catch((error: unknown) => {
-      const { kind } = failureOf(error);
-      if (kind === "signedOut" || kind === "accountDeleted") onLost?.(kind);
+      if (failureOf(error).kind === "accountDeleted") onLost?.("accountDeleted");
       throw error;
     });
 }

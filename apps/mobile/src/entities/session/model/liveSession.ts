@@ -45,17 +45,22 @@ export function openLiveSession(first: StoredSession, surroundings: Surroundings
     requests.abort();
   }
 
-  // Here and below, a failed write does no harm: after a restart the server gives the same answer.
+  async function endByServer(reason: EndReason) {
+    // Dead tokens that stay behind do no harm: the next start ends in the same way.
+    await vault.clear().catch(() => undefined);
+    onEnd(reason);
+  }
+
   async function expire() {
     if (isEnding) return;
     stopRequests();
-    await vault.clear().catch(() => undefined);
-    onEnd("expired");
+    await endByServer("expired");
   }
 
   async function markAccountDeleted() {
     if (isEnding) return;
     stopRequests();
+    // If the note cannot be written, the server's next 410 stands in for it.
     await vault.write({ ...stored, accountDeleted: true }).catch(() => undefined);
     onAccountDeleted();
   }
@@ -79,9 +84,6 @@ export function openLiveSession(first: StoredSession, surroundings: Surroundings
       // Not waited for: offline the token stays valid, but the only copy of it is gone.
       signOut({ refreshToken: stored.refreshToken }, createHttp(network)).catch(() => undefined);
     },
-    async finishDeletion() {
-      await vault.clear();
-      onEnd("accountDeleted");
-    },
+    finishDeletion: () => endByServer("accountDeleted"),
   };
 }

@@ -105,6 +105,16 @@ test("a sign-out that cannot remove the tokens fails, and the sign-in goes on wo
   expect(await pull(app().session.http)).toBe("ok");
 });
 
+test("an erased account's session ends even if its dead tokens cannot be removed", async () => {
+  const { phone, app, session } = await signedIn();
+  await session.markAccountDeleted();
+  vi.spyOn(phone.secrets, "remove").mockRejectedValueOnce(LOCKED);
+
+  await session.finishDeletion();
+
+  expect(app().session).toBeNull();
+});
+
 test("nothing is sent for a person who has signed out", async () => {
   const { phone, app, session } = await signedIn();
   await session.signOut();
