@@ -13,6 +13,9 @@ function project(platform, testMatch) {
     setupFilesAfterEnv: ["<rootDir>/test/phone/setup.ts"],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/apps/mobile/src/$1",
+      // The entry that Metro takes. In the compiled one, Babel cannot find every worklet.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
       // The same library as CommonJS, which spares Babel a megabyte.
       "^xlsx/xlsx.mjs$": "xlsx",
     },

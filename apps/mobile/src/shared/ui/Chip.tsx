@@ -7,6 +7,8 @@ import { Text } from "./Text";
 
 interface Props {
   label: string;
+  /** For a label that means little when heard alone. */
+  spokenLabel?: string;
   selected: boolean;
   onPress: () => void;
   icon?: IconName;
@@ -14,13 +16,13 @@ interface Props {
   fillsRow?: boolean;
 }
 
-export function Chip({ label, selected, onPress, icon, fillsRow }: Props) {
+export function Chip({ label, spokenLabel, selected, onPress, icon, fillsRow }: Props) {
   const styles = useStyles();
   const ink = selected ? "card" : "secondary";
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={spokenLabel ?? label}
       aria-selected={selected}
       onPress={() => onPress()}
       style={({ pressed }) => [

@@ -20,10 +20,11 @@ const UNIT_ICONS: Record<HandlingUnit, IconName> = {
 
 interface Props extends Pick<AccessibilityProps, "accessibilityActions" | "onAccessibilityAction"> {
   measurement: StoredMeasurement;
+  disabled?: boolean;
 }
 
 /** One measurement in a list. A tap opens its detail. */
-export function MeasurementCard({ measurement, ...screenReaderActions }: Props) {
+export function MeasurementCard({ measurement, ...pressable }: Props) {
   const styles = useStyles();
   const { id, freightClass, handlingUnit, notes, snapshotRef, syncState } = measurement;
   const { title, sizes, load, density, time } = cardWords(measurement, useToday());
@@ -31,7 +32,7 @@ export function MeasurementCard({ measurement, ...screenReaderActions }: Props) 
   const spoken = [title, `class ${freightClass}`, doubt, density, sizes, load, time];
   return (
     <Pressable
-      {...screenReaderActions}
+      {...pressable}
       role="button"
       aria-label={[...spoken, SYNC_BADGES[syncState].label, notes].filter(Boolean).join(", ")}
       onPress={() => router.navigate(`/measurement/${id}`)}
@@ -90,11 +91,11 @@ const useStyles = stylesFor((colors) => ({
     backgroundColor: colors.card,
   },
   pressed: { backgroundColor: colors.pressed },
-  main: { flexDirection: "row", alignItems: "center", gap: space.md },
-  facts: { flex: 1 },
+  main: { flexDirection: "row", gap: space.md },
+  facts: { flex: 1, marginTop: -space.xs },
   // With large text or a long reference, the right-hand part drops to a line of its own.
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
-  lead: { flexGrow: 1, flexShrink: 1 },
+  lead: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   onBaseline: { alignItems: "baseline" },
   freightClass: { flexDirection: "row", gap: space.xs },
 }));

@@ -6,7 +6,7 @@ export function NoMeasurementsYet({ children }: PropsWithChildren) {
     <EmptyState
       icon="cube-outline"
       title="No measurements yet"
-      message="Scan a pallet or parcel, add its weight and read its freight class."
+      message="Scan a pallet or parcel to get its class."
     >
       {children}
     </EmptyState>

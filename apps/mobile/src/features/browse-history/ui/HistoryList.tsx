@@ -73,7 +73,7 @@ function RowGap() {
 const styles = StyleSheet.create({
   empty: { flexGrow: 1 },
   rows: { paddingHorizontal: space.gutter },
-  notices: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
+  notices: { gap: space.sm, paddingBottom: space.sm },
   gap: { height: space.sm },
   // Tall enough that Undo never covers the last row.
   footer: { minHeight: size.tile, padding: space.lg },

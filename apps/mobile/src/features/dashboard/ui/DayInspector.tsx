@@ -1,6 +1,6 @@
 import { radius, space, stroke } from "@cubeslip/design-tokens";
 import { useState, type ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import type { DayTotals } from "@/entities/measurement/model/measurementTotals";
 import { formatRelativeDay, type Day } from "@/shared/lib/days";
 import { useToday } from "@/shared/lib/useToday";
@@ -42,10 +42,13 @@ export function DayInspector({ days, figure, plot, children }: Props) {
           {say(shown[figure])}
         </Text>
       </Text>
-      <Pressable
+      <View
+        accessible
         role="img"
         aria-label={dailySummary(days, figure)}
-        onPressIn={(event) => touch(event.nativeEvent.locationX)}
+        // A scroll takes the touch away, so only a tap is ever released here.
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={(event) => touch(event.nativeEvent.locationX)}
       >
         <View aria-hidden style={styles.drawing}>
           <View style={[marker, styles.rule]} />
@@ -54,7 +57,7 @@ export function DayInspector({ days, figure, plot, children }: Props) {
             <View style={[styles.dot, { bottom: `${(100 * shown[figure]) / plot.yMax}%` }]} />
           </View>
         </View>
-      </Pressable>
+      </View>
     </Card>
   );
 }

@@ -12,7 +12,8 @@ interface DeletionState {
   /** What Undo could not bring back. These wait for Retry with no time limit. */
   unrestoredIds: string[];
   deleteFailed: boolean;
-  swipe(id: string | null): void;
+  beginSwipe(id: string): void;
+  endSwipe(id: string): void;
   /** Resolves to whether the measurement was deleted. */
   remove(id: string): Promise<boolean>;
   undo(): Promise<void>;
@@ -47,7 +48,10 @@ export function createDeletionStore(db: Database) {
       undoableIds: [],
       unrestoredIds: [],
       deleteFailed: false,
-      swipe: (swipedId) => set({ swipedId }),
+      beginSwipe: (swipedId) => set({ swipedId }),
+      endSwipe(id) {
+        if (get().swipedId === id) set({ swipedId: null });
+      },
       async remove(id) {
         const deleted = await tryToSet(id, true);
         set({ deleteFailed: !deleted });

@@ -31,7 +31,6 @@ export function DeletionNotices() {
       )}
       {undoableIds.length > 0 && (
         <FloatingNotice
-          icon="trash-outline"
           message={`${counted(undoableIds.length, "measurement")} deleted`}
           action={{ label: "Undo", onPress: deletions.undo }}
         />

@@ -4,7 +4,7 @@ import { stylesFor } from "@/shared/theme";
 import { Icon, Text, useAnnouncement, type IconName } from "@/shared/ui";
 
 interface Props {
-  icon: IconName;
+  icon?: IconName;
   message: string;
   action: { label: string; onPress: () => void };
   onDismiss?: () => void;
@@ -19,7 +19,7 @@ export function FloatingNotice({ icon, message, action, onDismiss }: Props) {
   ];
   return (
     <View style={styles.notice}>
-      <Icon name={icon} color="summaryLabel" />
+      {icon && <Icon name={icon} color="summaryWarning" />}
       <Text variant="detail" weight="medium" color="onSummary" style={styles.message}>
         {message}
       </Text>
@@ -41,6 +41,7 @@ const useStyles = stylesFor((colors) => ({
   notice: {
     flexDirection: "row",
     alignItems: "center",
+    gap: space.sm,
     padding: space.xs,
     paddingLeft: space.lg,
     borderRadius: radius.card,
@@ -48,7 +49,7 @@ const useStyles = stylesFor((colors) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.summary,
   },
-  message: { flex: 1, paddingLeft: space.md, paddingVertical: space.sm },
+  message: { flex: 1, paddingVertical: space.sm },
   button: {
     minWidth: size.target,
     minHeight: size.target,

@@ -21,26 +21,29 @@ export function SwipeToDelete({ measurement }: { measurement: StoredMeasurement 
   const { system } = useDevice();
   const screen = useWindowDimensions();
   const deletions = useDeletionStore();
-  const { swipe, remove } = deletions.getState();
-  const isSwiped = useStore(deletions, (state) => state.swipedId === measurement.id);
+  const { beginSwipe, endSwipe, remove } = deletions.getState();
+  const { id } = measurement;
+  const isSwiped = useStore(deletions, (state) => state.swipedId === id);
   const row = useRef<SwipeableMethods>(null);
   const offsetX = useRef<SharedValue<number>>(null);
 
   // The row shuts when another is swiped, or when the list reuses it for another measurement.
   useLayoutEffect(() => {
-    const swipedRow = isSwiped ? row.current : null;
+    if (!isSwiped) return;
+    const swipedRow = row.current;
     return () => {
       // Reset moves the card back at once, but only close lets it take taps again.
       swipedRow?.reset();
       swipedRow?.close();
+      endSwipe(id);
     };
-  }, [isSwiped]);
+  }, [isSwiped, id, endSwipe]);
 
   async function deleteRow() {
     // The keyboard would cover Undo.
     Keyboard.dismiss();
-    if (await remove(measurement.id)) system.vibrate("tick");
-    else swipe(null);
+    if (await remove(id)) system.vibrate("tick");
+    else endSwipe(id);
   }
 
   function deleteAfterFullSwipe() {
@@ -73,11 +76,13 @@ export function SwipeToDelete({ measurement }: { measurement: StoredMeasurement 
       ref={row}
       containerStyle={styles.row}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={() => swipe(measurement.id)}
+      onSwipeableOpenStartDrag={() => beginSwipe(id)}
+      onSwipeableWillClose={() => endSwipe(id)}
       onSwipeableWillOpen={deleteAfterFullSwipe}
     >
       <MeasurementCard
         measurement={measurement}
+        disabled={isSwiped}
         accessibilityActions={SCREEN_READER_ACTIONS}
         onAccessibilityAction={deleteRow}
       />

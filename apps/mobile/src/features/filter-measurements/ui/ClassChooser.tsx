@@ -1,6 +1,8 @@
+import { space } from "@cubeslip/design-tokens";
 import { classesOf, compareClasses } from "@cubeslip/freight";
+import { StyleSheet, View } from "react-native";
 import { useClassTables, type ClassTables } from "@/entities/class-table/model/classTables";
-import { Chip, ChipGroup, Loaded } from "@/shared/ui";
+import { Chip, Loaded } from "@/shared/ui";
 
 interface Props {
   /** None stands for all classes. */
@@ -19,17 +21,21 @@ export function ClassChooser({ value, onChange }: Props) {
   return (
     <Loaded query={useClassTables()}>
       {(tables) => (
-        <ChipGroup>
-          <Chip label="All classes" selected={value.length === 0} onPress={() => onChange([])} />
+        <View style={styles.grid}>
+          <View style={[styles.cell, styles.wideCell]}>
+            <Chip label="All classes" selected={value.length === 0} onPress={() => onChange([])} />
+          </View>
           {classesOfEveryVersion(tables).map((freightClass) => (
-            <Chip
-              key={freightClass}
-              label={freightClass}
-              selected={value.includes(freightClass)}
-              onPress={() => toggle(freightClass)}
-            />
+            <View key={freightClass} style={styles.cell}>
+              <Chip
+                label={freightClass}
+                spokenLabel={`Class ${freightClass}`}
+                selected={value.includes(freightClass)}
+                onPress={() => toggle(freightClass)}
+              />
+            </View>
           ))}
-        </ChipGroup>
+        </View>
       )}
     </Loaded>
   );
@@ -39,3 +45,9 @@ export function ClassChooser({ value, onChange }: Props) {
 function classesOfEveryVersion({ byVersion }: ClassTables): string[] {
   return [...new Set([...byVersion.values()].flatMap(classesOf))].sort(compareClasses);
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -space.xs },
+  cell: { minWidth: "25%", padding: space.xs },
+  wideCell: { minWidth: "50%" },
+});

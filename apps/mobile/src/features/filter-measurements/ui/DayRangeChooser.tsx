@@ -20,12 +20,14 @@ export function DayRangeChooser({ value, onChange }: Props) {
         {DAY_PRESETS.map((preset) => (
           <Chip
             key={preset}
+            fillsRow
             label={dayChoiceLabel(preset)}
             selected={preset === value}
             onPress={() => onChange(preset)}
           />
         ))}
         <Chip
+          fillsRow
           label="Custom"
           selected={typeof value !== "string"}
           onPress={() => onChange(range ?? lastDays(1, today))}

@@ -75,5 +75,10 @@ function classesLabel(classes: string[]): string {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  controls: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+  },
 });

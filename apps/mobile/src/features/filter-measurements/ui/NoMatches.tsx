@@ -9,7 +9,7 @@ export function NoMatches({ onClear }: { onClear: () => void }) {
       icon="search-outline"
       tone="neutral"
       title={TITLE}
-      message="Try part of the reference, more days or other classes."
+      message="Try a shorter search or wider filters."
     >
       <Button label="Clear search and filters" kind="secondary" onPress={onClear} />
     </EmptyState>
