@@ -10,6 +10,9 @@ import { sheetRowOf, type SheetRow } from "./measurementSheet";
 /** Short reads let saves and syncs through. */
 const ROWS_PER_READ = 1000;
 
+/** Long notes fill memory before the rows do, so they end a batch early. */
+const NOTE_CHARACTERS_PER_BATCH = 2_000_000;
+
 /** The rows of one workbook. */
 export interface Batch {
   rows: SheetRow[];
@@ -36,9 +39,10 @@ export async function readBatch(
   const rows: SheetRow[] = [];
   let newest: PageCursor | undefined;
   let oldest: PageCursor | undefined;
+  let noteCharacters = 0;
   let hasMore = true;
 
-  while (hasMore && rows.length < size) {
+  while (hasMore && rows.length < size && noteCharacters < NOTE_CHARACTERS_PER_BATCH) {
     const wanted = Math.min(ROWS_PER_READ, size - rows.length);
     // One row beyond the page tells whether there is more.
     const found = await pageOfMeasurements(db, filter, {
@@ -50,6 +54,7 @@ export async function readBatch(
     newest ??= page[0];
     oldest = page.at(-1) ?? oldest;
     rows.push(...page.map(sheetRowOf));
+    for (const { notes } of page) noteCharacters += notes.length;
     await onRead(rows.length);
   }
 

@@ -43,7 +43,6 @@ export function ExportButton({ filter, busy, onPress }: Props) {
 }
 
 function rowWords(rowCount: number): string {
-  const fileCount = Math.ceil(rowCount / ROWS_PER_WORKBOOK);
   const rows = counted(rowCount, "row");
-  return fileCount > 1 ? `${rows} in ${counted(fileCount, "file")}` : rows;
+  return rowCount > ROWS_PER_WORKBOOK ? `${rows}, in several files` : rows;
 }
