@@ -20,9 +20,9 @@ export function urlOfDatabase(name: string, url = DATABASE_URL): string {
 export async function ensureDatabase(url = DATABASE_URL): Promise<string> {
   const address = parseAddress(url);
   try {
-    await run(url, "SELECT").catch((error: unknown) => {
+    await runStatement(url, "SELECT").catch((error: unknown) => {
       if (!(error instanceof DatabaseError && error.code === NO_SUCH_DATABASE)) throw error;
-      return run(urlOfDatabase("postgres", url), `CREATE DATABASE ${quotedName(address)}`);
+      return runStatement(urlOfDatabase("postgres", url), `CREATE DATABASE ${quotedName(address)}`);
     });
     return url;
   } catch (cause) {
@@ -32,7 +32,7 @@ export async function ensureDatabase(url = DATABASE_URL): Promise<string> {
 
 export async function dropDatabase(url: string): Promise<void> {
   const name = quotedName(parseAddress(url));
-  await run(urlOfDatabase("postgres", url), `DROP DATABASE ${name} WITH (FORCE)`);
+  await runStatement(urlOfDatabase("postgres", url), `DROP DATABASE ${name} WITH (FORCE)`);
 }
 
 function adviceFor(error: unknown, address: URL): string {
@@ -55,11 +55,12 @@ function quotedName(address: URL): string {
   return escapeIdentifier(decodeURIComponent(address.pathname.slice(1)));
 }
 
-async function run(url: string, statement: string): Promise<void> {
+/** Runs one statement on a connection of its own. */
+export async function runStatement(url: string, statement: string, values?: unknown[]) {
   const client = new Client({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
   try {
     await client.connect();
-    await client.query(statement);
+    return await client.query(statement, values);
   } finally {
     await client.end();
   }

@@ -11,6 +11,8 @@ const PROVIDER_SETTINGS = [
 
 const webAddress = z.url({ protocol: /^https?$/, error: "must be an http(s) address" });
 
+const count = z.coerce.number("must be 1 or more").int().min(1);
+
 const commaList = z.string().transform((text) => text.split(",").map((item) => item.trim()));
 
 const proxyAddress = z.union(
@@ -30,6 +32,8 @@ const appleKey = z.string().transform((pem, context) => {
 
 const databaseSettingsSchema = z.object({
   DATABASE_URL: z.string("must be a postgres:// address").regex(/^postgres(ql)?:\/\//),
+  DATABASE_CONNECTIONS: count.default(10),
+  DATABASE_TIMEOUT_SECONDS: count.default(20),
 });
 
 const settingsSchema = databaseSettingsSchema
@@ -48,7 +52,7 @@ const settingsSchema = databaseSettingsSchema
     HOST: z.string().default("127.0.0.1"),
     PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(3000),
     TRUSTED_PROXIES: commaList.pipe(z.array(proxyAddress)).default([]),
-    REQUESTS_PER_MINUTE: z.coerce.number("must be 1 or more").int().min(1).default(60_000),
+    REQUESTS_PER_MINUTE: count.default(60_000),
     LOG_LEVEL: z
       .enum(["info", "warn", "error", "silent"], "must be info, warn, error or silent")
       .default("info"),
@@ -75,14 +79,15 @@ const settingsSchema = databaseSettingsSchema
   });
 
 export type Settings = z.infer<typeof settingsSchema>;
+export type DatabaseSettings = z.infer<typeof databaseSettingsSchema>;
 
 export function readSettings(env: NodeJS.Dict<string>): Settings {
   return parseEnvironment(settingsSchema, env);
 }
 
 /** For the operator's commands, which need no other setting. */
-export function readDatabaseUrl(env: NodeJS.Dict<string>): string {
-  return parseEnvironment(databaseSettingsSchema, env).DATABASE_URL;
+export function readDatabaseSettings(env: NodeJS.Dict<string>): DatabaseSettings {
+  return parseEnvironment(databaseSettingsSchema, env);
 }
 
 function parseEnvironment<T>(schema: z.ZodType<T>, env: NodeJS.Dict<string>): T {

@@ -12,7 +12,7 @@ import type { Settings } from "./settings.ts";
 export async function startServer(settings: Settings, now: () => Date) {
   await prepareMediaDir(settings.MEDIA_DIR).catch(blameSetting("MEDIA_DIR"));
   const backend = {
-    db: await openDatabase(settings.DATABASE_URL),
+    db: await openDatabase(settings),
     mediaDir: settings.MEDIA_DIR,
     mailer: createMailer(settings.SMTP_URL, settings.MAIL_FROM),
     providers: configuredProviders(settings),

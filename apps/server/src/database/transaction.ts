@@ -1,4 +1,4 @@
-import type { Pool } from "pg";
+import type { Pool, PoolClient } from "pg";
 
 /** The pool, or one transaction on it. */
 export type Queryable = Pick<Pool, "query">;
@@ -9,12 +9,11 @@ export async function inTransaction<T>(pool: Pool, work: (tx: Queryable) => Prom
     await client.query("BEGIN");
     const result = await work(client);
     await client.query("COMMIT");
+    client.release();
     return result;
   } catch (error) {
-    await client.query("ROLLBACK");
+    await rollBack(client);
     throw error;
-  } finally {
-    client.release();
   }
 }
 
@@ -24,4 +23,12 @@ export function withUserLocked<T>(pool: Pool, userId: string, work: (tx: Queryab
     await tx.query("SELECT FROM users WHERE id = $1 FOR UPDATE", [userId]);
     return work(tx);
   });
+}
+
+// A connection that may still be in its transaction is closed: a later write on it would be lost.
+function rollBack(client: PoolClient): Promise<void> {
+  return client.query("ROLLBACK").then(
+    () => client.release(),
+    (error: Error) => client.release(error),
+  );
 }
