@@ -5,24 +5,18 @@ import { MailDev } from "maildev";
 
 const HOST = "127.0.0.1";
 
-export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
-
-/** A local SMTP server that keeps what it is sent. It has a web page if given a port for one. */
-export async function startMailbox({
-  smtpPort = 0,
-  webPort,
-}: { smtpPort?: number; webPort?: number } = {}) {
+/** A local SMTP server that keeps what it is sent, and shows it on a web page. */
+export async function startMailbox({ webPort }: { webPort: number }) {
   const mailDirectory = await mkdtemp(join(tmpdir(), "cubeslip-mail-"));
   const maildev = new MailDev({
     ip: HOST,
-    smtp: smtpPort,
+    smtp: 0,
     webIp: HOST,
     web: webPort,
-    disableWeb: webPort === undefined,
     mailDirectory,
     silent: true,
   });
-  const { smtp, api } = await maildev.start();
+  const { smtp } = await maildev.start();
 
   async function emailsTo(address: string) {
     const emails = await smtp.getAllEmails();
@@ -35,16 +29,8 @@ export async function startMailbox({
       SMTP_URL: `smtp://${HOST}:${smtp.getPort()}`,
       MAIL_FROM: "Cubeslip <sign-in@cubeslip.test>",
     },
-    webUrl: api && `http://${HOST}:${api.getAddress()?.port}`,
+    webUrl: `http://${HOST}:${webPort}`,
     emailsTo,
-
-    /** The sign-in code in the newest email to an address. */
-    async lastCode(address: string): Promise<string> {
-      const code = (await emailsTo(address)).at(-1)?.text?.match(/\d{6}/)?.[0];
-      if (!code) throw new Error(`No code has been emailed to ${address}.`);
-      return code;
-    },
-
     async close(): Promise<void> {
       await maildev.stop();
       await rm(mailDirectory, { recursive: true, force: true });

@@ -1,13 +1,18 @@
-import { sessionSchema } from "../../apps/server/src/auth/session/sessionSchema.ts";
+import { configuredProviders } from "../../apps/server/src/auth/social/configuredProviders.ts";
+import type { Backend } from "../../apps/server/src/backend.ts";
 import { cleanUp } from "../../apps/server/src/cleanUp.ts";
 import { readSettings } from "../../apps/server/src/settings.ts";
 import { startServer } from "../../apps/server/src/startServer.ts";
+import { forgetSignInLimits, lastCode, signInByEmail } from "../../dev/runningServer.ts";
 import { startServerProcess, type ServerProcess } from "./real-server/serverProcess.ts";
 import {
   createSurroundings,
   type Environment,
   type Surroundings,
 } from "./real-server/surroundings.ts";
+
+// Every test file may run at once, and PostgreSQL takes 100 connections by default.
+const FEW_CONNECTIONS = { DATABASE_CONNECTIONS: "4" };
 
 interface Options {
   /** Server settings to add or replace. */
@@ -19,21 +24,23 @@ interface Options {
 export type RealServer = Awaited<ReturnType<typeof startRealServer>>;
 
 /** The real server in this process, on a database, media folder and mailbox of its own. */
-export async function startRealServer({ settings = {}, withProviders = false }: Options = {}) {
-  const surroundings = await createSurroundings(settings);
-  const providers = withProviders ? await startProviders(surroundings.settings.PUBLIC_URL) : null;
+export async function startRealServer({ settings, withProviders }: Options = {}) {
+  const surroundings = await createSurroundings({ ...FEW_CONNECTIONS, ...settings });
   let clockAheadMs = 0;
   const { url, api, stop } = await startServer(
-    readSettings({ ...providers?.settings, ...surroundings.settings }),
+    readSettings(surroundings.settings),
     () => new Date(Date.now() + clockAheadMs),
   );
+  surroundings.settings.PUBLIC_URL = url;
+  const providers = withProviders ? await addProviders(api.backend, surroundings) : null;
 
   return {
     ...surroundings,
-    ...signInHelpers(surroundings, url),
+    ...signInSteps(surroundings, url),
     url,
     providers,
     backend: api.backend,
+    db: api.backend.db,
     /** Moves the server's clock on: tokens and codes expire, limits lapse, purges fall due. */
     advanceClock(ms: number): void {
       clockAheadMs += ms;
@@ -47,12 +54,12 @@ export async function startRealServer({ settings = {}, withProviders = false }: 
   };
 }
 
-/** The same as a child process, for benchmarks and for tests that stop or kill it. */
-export async function spawnRealServer({ settings = {} }: Pick<Options, "settings"> = {}) {
-  const surroundings = await createSurroundings(settings);
+/** The same as a child process, for benchmarks and for tests that stop it. */
+export async function spawnRealServer() {
+  const surroundings = await createSurroundings();
   const processes: ServerProcess[] = [];
 
-  /** Starts it again at the same address or, given `{ PORT: "0" }`, a second one beside it. */
+  /** Starts one more process on the same database and media folder. */
   async function startProcess(overrides: Environment = {}) {
     const started = await startServerProcess({ ...surroundings.settings, ...overrides });
     processes.push(started);
@@ -62,7 +69,7 @@ export async function spawnRealServer({ settings = {} }: Pick<Options, "settings
 
   return {
     ...surroundings,
-    ...signInHelpers(surroundings, url),
+    ...signInSteps(surroundings, url),
     url,
     processes,
     startProcess,
@@ -73,36 +80,21 @@ export async function spawnRealServer({ settings = {} }: Pick<Options, "settings
   };
 }
 
-function signInHelpers({ db, mailbox }: Surroundings, url: string) {
-  async function post(path: string, body: object): Promise<unknown> {
-    const answer = await fetch(url + path, {
-      method: "POST",
-      headers: { "content-type": "application/json" },
-      body: JSON.stringify(body),
-    });
-    if (!answer.ok) throw new Error(`${path} answered ${await answer.text()}`);
-    return answer.json();
-  }
-
-  /** Lets a second phone ask for a code without waiting its minute. */
-  async function forgetSignInLimits(): Promise<void> {
-    await db.query("TRUNCATE sign_in_counters");
-  }
-
-  /** Signs in as a person would, by the emailed code. Each call is a new session. */
-  async function signIn(email: string) {
-    await forgetSignInLimits();
-    await post("/auth/start", { email });
-    const code = await mailbox.lastCode(email);
-    return sessionSchema.parse(await post("/auth/verify", { email, code }));
-  }
-
-  return { lastCode: mailbox.lastCode, forgetSignInLimits, signIn };
+function signInSteps({ settings, mailbox }: Surroundings, apiUrl: string) {
+  const server = { apiUrl, databaseUrl: settings.DATABASE_URL, mailbox };
+  return {
+    signIn: (email: string) => signInByEmail(server, email),
+    lastCode: (email: string) => lastCode(server, email),
+    forgetSignInLimits: () => forgetSignInLimits(server),
+  };
 }
 
-// Imported late, since few tests need it and it is slow to load.
-async function startProviders(publicUrl: string) {
+// They need the server's address, so they join once it listens.
+async function addProviders(backend: Backend, { settings }: Surroundings) {
+  // Imported late, since few tests need it and it is slow to load.
   const { startSignInProviders } =
     await import("../../dev/sign-in-provider/startSignInProviders.ts");
-  return startSignInProviders({ publicUrl });
+  const providers = await startSignInProviders({ publicUrl: settings.PUBLIC_URL });
+  backend.providers = configuredProviders(readSettings({ ...settings, ...providers.settings }));
+  return providers;
 }

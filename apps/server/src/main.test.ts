@@ -37,13 +37,13 @@ test("a weak setting stops the server with one line that names it", async () => 
 
 test("SIGTERM to npm start stops the server cleanly", async () => {
   const command = ["npm", "start", "-w", "apps/server"];
-  const started = await startServerProcess({ ...server.settings, PORT: "0" }, command);
+  const started = await startServerProcess(server.settings, command);
 
   expect([await started.stop("SIGTERM"), await isListening(started)]).toEqual([0, false]);
 });
 
 test("a push under way at SIGTERM is still answered", async () => {
-  const stopping = await server.startProcess({ PORT: "0" });
+  const stopping = await server.startProcess();
   const push = request(`${stopping.url}/sync/push`, {
     method: "POST",
     headers: {
@@ -62,7 +62,7 @@ test("a push under way at SIGTERM is still answered", async () => {
 });
 
 test("several servers can start and migrate one empty database at once", async () => {
-  const surroundings = await createSurroundings({ PORT: "0" });
+  const surroundings = await createSurroundings();
   onTestFinished(surroundings.close);
   const start = () => startServer(readSettings(surroundings.settings), () => new Date());
 
@@ -74,10 +74,7 @@ test("several servers can start and migrate one empty database at once", async (
 });
 
 test("sign-in limits hold across processes", async () => {
-  const other = await startServer(
-    readSettings({ ...server.settings, PORT: "0" }),
-    () => new Date(),
-  );
+  const other = await startServer(readSettings(server.settings), () => new Date());
   onTestFinished(other.stop);
   const email = anEmail();
   await call(server, "POST /auth/start", { email });
@@ -86,7 +83,7 @@ test("sign-in limits hold across processes", async () => {
 });
 
 test("the log names each request, but holds no code, token or email", async () => {
-  const logging = await server.startProcess({ PORT: "0" });
+  const logging = await server.startProcess();
   const email = anEmail();
   await call(logging, "POST /auth/start", { email });
   const code = await server.lastCode(email);
