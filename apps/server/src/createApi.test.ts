@@ -41,6 +41,12 @@ test.each(
   ]);
 });
 
+test("JSON sent as plain text is told the type to use", async () => {
+  const answer = await call(server, "POST /auth/start", {}, { "content-type": "text/plain" });
+
+  expect(answer.body.message).toBe("This call takes the content type application/json.");
+});
+
 test("an error names the same request id as its header", async () => {
   const { headers, body } = await call(server, "GET /sync/pull");
 

@@ -11,6 +11,7 @@ import { hangUpWhenClosing } from "./http/hangUpWhenClosing.ts";
 import { limitRequestRate } from "./http/limitRequestRate.ts";
 import { logSerializers } from "./http/logSerializers.ts";
 import { describeRoutes } from "./http/openApi.ts";
+import { parseJsonBody } from "./http/parseJsonBody.ts";
 import { requireSignIn } from "./http/requireSignIn.ts";
 import { mediaRoutes } from "./media/mediaRoutes.ts";
 import type { Settings } from "./settings.ts";
@@ -31,11 +32,16 @@ export function createApi(settings: ApiSettings): FastifyInstance {
     requestTimeout: 5 * MINUTE_MS,
     frameworkErrors: answerFailure,
     return503OnClosing: false,
-    // By default one odd key would fail a whole push. The schemas copy only keys that they know.
-    onProtoPoisoning: "ignore",
-    onConstructorPoisoning: "ignore",
   });
 
+  // Many clients name a content type on every call, also with no body.
+  api.addHttpMethod("DELETE", { hasBody: false, overrideExisting: true });
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser(
+    "application/json",
+    { parseAs: "buffer" },
+    async (_: unknown, body: Buffer) => parseJsonBody(body),
+  );
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(answerFailure);

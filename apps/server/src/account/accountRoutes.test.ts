@@ -72,6 +72,17 @@ test("deleting an account leaves only its id in the database", async () => {
   expect(traces).toEqual([id]);
 });
 
+test.each(["application/json", "text/plain"])(
+  "a deletion may come with an empty body of type %s",
+  async (type) => {
+    const phone = await newPhone(server);
+
+    expect((await phone.send("DELETE /account", undefined, { "content-type": type })).status).toBe(
+      204,
+    );
+  },
+);
+
 test("deleting an account removes its snapshots", async () => {
   const phone = await newPhone(server);
   await phone.scan();

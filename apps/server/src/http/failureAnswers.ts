@@ -29,7 +29,8 @@ function toApiFailure(error: FastifyError, request: FastifyRequest): ApiFailure 
     return new ApiFailure("too_large", `This call takes at most ${limitKb} KB.`);
   }
   if (statusCode === 415) {
-    return new ApiFailure("unsupported_type", "This call does not take that type of content.");
+    const [type = "application/json"] = request.routeOptions.schema?.consumes ?? [];
+    return new ApiFailure("unsupported_type", `This call takes the content type ${type}.`);
   }
   if (statusCode < 500) return new ApiFailure("invalid_request", error.message);
   return new ApiFailure("internal", "The server had a problem. Try again.", { cause: error });

@@ -33,6 +33,18 @@ test("an upload can be repeated", async () => {
   expect((await upload(record, jpeg)).status).toBe(204);
 });
 
+test("an id in upper case names the same snapshot", async () => {
+  const { record, jpeg } = await phone.scan();
+
+  expect((await download({ id: record.id.toUpperCase() })).body).toEqual(jpeg);
+});
+
+test("a JPEG may have padding after its end marker", async () => {
+  const padded = Buffer.concat([aSnapshot().jpeg, Buffer.alloc(16)]);
+
+  expect((await upload(await pushRecordNaming(padded), padded)).status).toBe(204);
+});
+
 test("a snapshot that comes before its record answers 409", async () => {
   const { jpeg, snapshotRef } = aSnapshot();
 
