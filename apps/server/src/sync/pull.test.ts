@@ -160,6 +160,12 @@ test("a cursor ahead of the server starts again, even if the epoch was not repla
   expect((await phone.pull({ since: cursor })).epochChanged).toBe(true);
 });
 
+test("an empty since is a first pull", async () => {
+  const records = pallets(2);
+
+  expect((await (await phoneThatPushed(records)).pull({ since: "" })).records).toEqual(records);
+});
+
 test("a date in place of a cursor is refused with the reason", async () => {
   const phone = await newPhone(server);
 

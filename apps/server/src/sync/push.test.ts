@@ -33,6 +33,14 @@ test("fields that are not a measurement's are dropped", async () => {
   expect(await storedAfter([{ ...record, userId: "x", syncState: "pending" }])).toEqual([record]);
 });
 
+test("a client may leave out the fields that are null", async () => {
+  const record = aPallet();
+
+  expect(
+    await storedAfter([{ ...record, scanConfidence: undefined, snapshotRef: undefined }]),
+  ).toEqual([record]);
+});
+
 test("the higher updatedAt wins, in either order of arrival", async () => {
   const older = aPallet();
   const newer = edited(older, { notes: "newer" });
@@ -154,6 +162,7 @@ test("1,000 records with the longest notes fit in a push", async () => {
 
 test.each([
   ["1,001 records", Array(1001).fill({}), 400, "A push holds at most 1000 records."],
+  ["too many values", [Array(100_000).fill(0)], 413, "JSON may hold at most 100000 values."],
   ["no array", { records: [] }, 400, "A push must be an array of measurements."],
 ])("a push of %s is refused whole", async (_, body, status, message) => {
   const phone = await newPhone(server);

@@ -35,7 +35,10 @@ export const pushAnswerSchema = z
   .meta({ id: "PushAnswer" });
 
 export const pullQuerySchema = z.object({
-  since: cursorSchema.optional().describe("The last pull's cursor. The first pull has none."),
+  since: z
+    .preprocess((text) => text || undefined, cursorSchema.optional())
+    .optional()
+    .describe("The last pull's cursor. The first pull has none."),
   classTables: z
     .string()
     .transform((versions) => versions.split(","))

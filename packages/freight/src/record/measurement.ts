@@ -57,11 +57,17 @@ export const measurementSchema = z.object(
     freightClass: z.string("The class is missing."),
     classStandardVersion: z.iso.date("The class table's version is not a date."),
     captureMethod: z.enum(["ar", "manual"], "The method must be a scan or manual entry."),
-    scanConfidence: z.number("The scan's confidence must be from 0 to 1.").min(0).max(1).nullable(),
+    scanConfidence: z
+      .number("The scan's confidence must be from 0 to 1.")
+      .min(0)
+      .max(1)
+      .nullable()
+      .default(null),
     snapshotRef: z
       .string("The link to the snapshot is damaged. Take the picture again.")
       .regex(/^[0-9a-f]{64}$/)
-      .nullable(),
+      .nullable()
+      .default(null),
     notes: textSchema("The notes", MAX_NOTES_LENGTH),
     createdAt: timeSchema("The time of measuring"),
     updatedAt: timeSchema("The time of the last edit"),
