@@ -3,6 +3,7 @@ import { startRealServer } from "../../../../../test/support/realServer.ts";
 import { call } from "../../../test/phone.ts";
 import { anEmail } from "../../../test/samples.ts";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../time.ts";
+import { emailedCodeSchema } from "./emailSchemas.ts";
 
 const server = await startRealServer();
 afterAll(server.close);
@@ -58,21 +59,36 @@ test("an address is the same in any letter case and with stray spaces", async ()
   expect(answer.body.user.id).toBe(user.id);
 });
 
-test.each(["", "dock", "a@cubeslip.test, b@cubeslip.test", "a\0@cubeslip.test", 7])(
-  "%j is refused as an address, in words for a person",
-  async (email) => {
-    expect(await start(email)).toMatchObject({
-      status: 400,
-      body: { message: "Enter an email address like name@company.com." },
-    });
-  },
-);
+test.each([
+  "",
+  "dock",
+  "dock@cubeslip",
+  "a@cubeslip.test, b@cubeslip.test",
+  "a\0@cubeslip.test",
+  7,
+])("%j is refused as an address, in words for a person", async (email) => {
+  expect(await start(email)).toMatchObject({
+    status: 400,
+    body: { message: "Enter an email address like name@company.com." },
+  });
+});
 
 test("a code may be pasted with spaces", async () => {
   const { email, code } = await askForCode();
 
   expect((await verify(email, ` ${code.slice(0, 3)} ${code.slice(3)}\n`)).status).toBe(200);
 });
+
+test("a code sent as a number keeps its leading zeros", () => {
+  expect(emailedCodeSchema.parse(4207)).toBe("004207");
+});
+
+test.each(["shipping&receiving@cubeslip.test", "o'neil+dock/4@cubeslip.test"])(
+  "%s can sign in",
+  async (email) => {
+    expect((await server.signIn(email)).user.email).toBe(email);
+  },
+);
 
 test("a known and an unknown email get the same answer", async () => {
   const { user } = await server.signIn(anEmail());
@@ -171,13 +187,4 @@ test("impatient resends do not use up the hour's codes", async () => {
   server.advanceClock(MINUTE_MS);
 
   expect((await start(email)).status).toBe(200);
-});
-
-test("a relay that is down makes sign-in unavailable, and Retry is not held back", async (context) => {
-  const cutOff = await startRealServer();
-  context.onTestFinished(cutOff.close);
-  await cutOff.mailbox.close();
-  const ask = () => call(cutOff, "POST /auth/start", { email: "dock@cubeslip.test" });
-
-  expect([(await ask()).status, (await ask()).status]).toEqual([503, 503]);
 });

@@ -12,6 +12,8 @@ import {
 import { openSession } from "../session/sessionService.ts";
 import { codeEmail } from "./codeEmail.ts";
 import { replaceCode, spendTry, takeCode } from "./emailCodeRepository.ts";
+import { sixDigits } from "./emailSchemas.ts";
+import { isAddressRefused } from "./mailer.ts";
 
 const CODE_LIFETIME_MINUTES = 10;
 const TRIES_PER_CODE = 5;
@@ -26,15 +28,13 @@ export async function sendCode(backend: Backend, email: string, ip: string) {
   ];
   await spendAllowances(backend, allowances);
 
-  const code = String(randomInt(1_000_000)).padStart(6, "0");
+  const code = sixDigits(randomInt(1_000_000));
   try {
     await mailer.sendMail({ to: email, ...codeEmail(code, CODE_LIFETIME_MINUTES) });
   } catch (cause) {
     // Nothing was sent, so Retry must work at once and an earlier code must stay valid.
     await refundAllowances(backend, allowances);
-    throw new ApiFailure("unavailable", "Sign-in is unavailable: the email could not be sent.", {
-      cause,
-    });
+    throw whyNotSent(cause);
   }
 
   const expiresAt = addMs(now(), CODE_LIFETIME_MINUTES * MINUTE_MS);
@@ -58,4 +58,14 @@ export async function verifyCode(backend: Backend, email: string, code: string) 
   await refundAllowances(backend, wrongCodes);
 
   return openSession(backend, await findOrCreateUser(db, email, now()));
+}
+
+function whyNotSent(cause: unknown): ApiFailure {
+  return isAddressRefused(cause)
+    ? new ApiFailure("invalid_request", "No email can be sent to that address. Check it.", {
+        cause,
+      })
+    : new ApiFailure("unavailable", "Sign-in is unavailable: the email could not be sent.", {
+        cause,
+      });
 }
