@@ -27,6 +27,7 @@ const startWithLoadsOf = (...daysAgo) =>
   startSignedIn({ measurements: daysAgo.map((days) => measuredDaysAgo(days, `Day ${days}`)) });
 
 describe("Home", () => {
+  // This comes first: once a test has opened the Dashboard, the library stays loaded.
   test("opens without loading the chart library", async () => {
     await startSignedIn();
     await screen.findByText("No measurements yet");

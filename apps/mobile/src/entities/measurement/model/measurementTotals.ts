@@ -1,5 +1,5 @@
 import { compareClasses } from "@cubeslip/freight";
-import { dateOf, daysIn, instantsOf, type Day, type DayRange } from "@/shared/lib/days";
+import { daysIn, instantsOf, type Day, type DayRange } from "@/shared/lib/days";
 import type { Reader } from "@/shared/storage";
 
 export interface Totals {

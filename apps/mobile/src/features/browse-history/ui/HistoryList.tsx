@@ -24,7 +24,7 @@ export function HistoryList({ filter, renderItem, notices, whenEmpty }: Props) {
 
   useScrollToTop(list);
   const filterKey = JSON.stringify(filter);
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [filterKey]);
+  useEffect(() => void list.current?.scrollToTop({ animated: false }), [filterKey]);
 
   const header = <View style={styles.notices}>{notices}</View>;
   return (

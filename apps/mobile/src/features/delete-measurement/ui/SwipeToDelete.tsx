@@ -47,7 +47,10 @@ export function SwipeToDelete({ measurement }: { measurement: StoredMeasurement 
   }
 
   function deleteAfterFullSwipe() {
-    if (offsetX.current && -offsetX.current.get() > FULL_SWIPE * screen.width) void deleteRow();
+    const swipedWidth = -(offsetX.current?.get() ?? 0);
+    // A sync can hand the row to another measurement while the finger is still down.
+    const isSameMeasurement = deletions.getState().swipedId === id;
+    if (isSameMeasurement && swipedWidth > FULL_SWIPE * screen.width) void deleteRow();
   }
 
   function renderDeleteButton(_: SharedValue<number>, translation: SharedValue<number>) {

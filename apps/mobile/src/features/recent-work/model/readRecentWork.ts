@@ -8,8 +8,10 @@ const LATEST_COUNT = 5;
 
 /** All that Home shows: today's totals, and the latest measurements of any day. */
 export async function readRecentWork(db: Reader, today: Day) {
-  return {
-    totals: addUp(await totalsByDay(db, { from: today, to: today })),
-    latest: await pageOfMeasurements(db, NO_FILTER, { limit: LATEST_COUNT }),
-  };
+  // Queued together, so that a restore's next write cannot come between them.
+  const [days, latest] = await Promise.all([
+    totalsByDay(db, { from: today, to: today }),
+    pageOfMeasurements(db, NO_FILTER, { limit: LATEST_COUNT }),
+  ]);
+  return { totals: addUp(days), latest };
 }
