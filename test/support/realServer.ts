@@ -54,14 +54,14 @@ export async function startRealServer({ settings, withProviders }: Options = {})
   };
 }
 
-/** The same as a child process, for benchmarks and for tests that stop it. */
+/** The same as a child process, for benchmarks. */
 export async function spawnRealServer() {
   const surroundings = await createSurroundings();
   const processes: ServerProcess[] = [];
 
   /** Starts one more process on the same database and media folder. */
-  async function startProcess(overrides: Environment = {}) {
-    const started = await startServerProcess({ ...surroundings.settings, ...overrides });
+  async function startProcess() {
+    const started = await startServerProcess(surroundings.settings);
     processes.push(started);
     return started;
   }

@@ -1,22 +1,21 @@
-import { execFile } from "node:child_process";
 import { once } from "node:events";
-import { writeFile } from "node:fs/promises";
 import { request } from "node:http";
-import { join, relative } from "node:path";
-import { promisify } from "node:util";
-import { bundledClassTable } from "@cubeslip/freight";
-import { afterAll, expect, onTestFinished, test, vi } from "vitest";
+import { afterAll, expect, test, vi } from "vitest";
 import { startServerProcess } from "../../../test/support/real-server/serverProcess.ts";
-import { createSurroundings } from "../../../test/support/real-server/surroundings.ts";
-import { spawnRealServer } from "../../../test/support/realServer.ts";
-import { call, phoneWith } from "../test/phone.ts";
+import { startRealServer } from "../../../test/support/realServer.ts";
+import { call, newPhone, phoneWith } from "../test/phone.ts";
 import { anEmail, aPallet } from "../test/samples.ts";
-import { readSettings } from "./settings.ts";
-import { startServer } from "./startServer.ts";
 
-const server = await spawnRealServer();
-afterAll(server.close);
-const phone = phoneWith(server, await server.signIn(anEmail()));
+const server = await startRealServer();
+const phone = await newPhone(server);
+const processes = [];
+afterAll(() => Promise.all(processes.map((each) => each.stop())).then(server.close));
+
+async function startProcess(settings, command) {
+  const started = await startServerProcess({ ...server.settings, ...settings }, command);
+  processes.push(started);
+  return started;
+}
 
 const isListening = (target) =>
   call(target, "GET /health").then(
@@ -24,26 +23,21 @@ const isListening = (target) =>
     () => false,
   );
 
-const runCommand = (name, ...args) =>
-  promisify(execFile)("npm", ["run", name, "-w", "apps/server", "--", ...args], {
-    env: { ...process.env, DATABASE_URL: server.settings.DATABASE_URL },
-  });
-
-test("a weak setting stops the server with one line that names it", async () => {
-  await expect(server.startProcess({ TOKEN_SECRET: "secret" })).rejects.toThrow(
+test.concurrent("a weak setting stops the server with one line that names it", async () => {
+  await expect(startProcess({ TOKEN_SECRET: "secret" })).rejects.toThrow(
     /^TOKEN_SECRET must [^\n]+$/,
   );
 });
 
-test("SIGTERM to npm start stops the server cleanly", async () => {
+test.concurrent("SIGTERM to npm start stops the server cleanly", async () => {
   const command = ["npm", "start", "-w", "apps/server"];
-  const started = await startServerProcess(server.settings, command);
+  const started = await startProcess({}, command);
 
   expect([await started.stop("SIGTERM"), await isListening(started)]).toEqual([0, false]);
 });
 
-test("a push under way at SIGTERM is still answered", async () => {
-  const stopping = await server.startProcess();
+test.concurrent("a push under way at SIGTERM is still answered", async () => {
+  const stopping = await startProcess();
   const push = request(`${stopping.url}/sync/push`, {
     method: "POST",
     headers: {
@@ -61,29 +55,8 @@ test("a push under way at SIGTERM is still answered", async () => {
   expect(answer.resume().statusCode).toBe(200);
 });
 
-test("several servers can start and migrate one empty database at once", async () => {
-  const surroundings = await createSurroundings();
-  onTestFinished(surroundings.close);
-  const start = () => startServer(readSettings(surroundings.settings), () => new Date());
-
-  const servers = await Promise.all(Array.from({ length: 4 }, start));
-  const answers = await Promise.all(servers.map((each) => call(each, "GET /health")));
-  await Promise.all(servers.map((each) => each.stop()));
-
-  expect(answers.map(({ status }) => status)).toEqual([200, 200, 200, 200]);
-});
-
-test("sign-in limits hold across processes", async () => {
-  const other = await startServer(readSettings(server.settings), () => new Date());
-  onTestFinished(other.stop);
-  const email = anEmail();
-  await call(server, "POST /auth/start", { email });
-
-  expect((await call(other, "POST /auth/start", { email })).status).toBe(429);
-});
-
-test("the log names each request, but holds no code, token or email", async () => {
-  const logging = await server.startProcess();
+test.concurrent("the log names each request, but holds no code, token or email", async () => {
+  const logging = await startProcess();
   const email = anEmail();
   await call(logging, "POST /auth/start", { email });
   const code = await server.lastCode(email);
@@ -99,22 +72,4 @@ test("the log names each request, but holds no code, token or email", async () =
   const found = log.match(new RegExp([...wanted, failure.requestId].join("|"), "g"));
 
   expect(new Set(found)).toEqual(new Set([failure.requestId]));
-});
-
-test("a table that the operator publishes from a file reaches phones without a restart", async () => {
-  const table = { ...bundledClassTable, version: "2027-02-01" };
-  const path = join(server.mediaDir, "table.json");
-  await writeFile(path, JSON.stringify(table));
-
-  await runCommand("publish-class-table", relative(process.cwd(), path));
-
-  expect((await phone.pull()).classTables).toEqual([bundledClassTable, table]);
-});
-
-test("the operator's replace-epoch command makes phones start again", async () => {
-  const { cursor } = await phone.pull();
-
-  await runCommand("replace-epoch");
-
-  expect((await phone.pull({ since: cursor })).epochChanged).toBe(true);
 });

@@ -12,6 +12,7 @@ export async function startMailRelay(options: SMTPServerOptions = {}) {
     authOptional: true,
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
+    logger: false,
     onData(stream, { envelope }, done) {
       simpleParser(stream).then((email) => {
         for (const { address } of envelope.rcptTo)
