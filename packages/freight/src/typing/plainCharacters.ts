@@ -12,7 +12,7 @@ export function plainCharacters(text: string): string {
     .replace(INVISIBLE, "")
     .replace(ONE_CHARACTER_FRACTION, (fraction) => ` ${fraction.normalize("NFKC")}`)
     .replace(FULL_WIDTH_OR_SQUARE_UNIT, (character) => character.normalize("NFKC"))
-    .replace(ARABIC_OR_PERSIAN_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(ARABIC_OR_PERSIAN_DIGIT, asciiDigit)
     .replace(/[\u066B。]/g, ".")
     .replace(/[‘’′´`]/g, "'")
     .replace(/[“”″]|''/g, '"')
@@ -22,4 +22,9 @@ export function plainCharacters(text: string): string {
     .replace(/\s+/g, " ")
     .trim()
     .toLowerCase();
+}
+
+// In both scripts, a digit's value is the last hexadecimal digit of its code.
+function asciiDigit(digit: string): string {
+  return String(digit.charCodeAt(0) % 16);
 }

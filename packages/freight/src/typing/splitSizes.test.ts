@@ -20,12 +20,20 @@ test.each([
   expect(inchesOf(pasted, "in")).toEqual([48, 40, 52]);
 });
 
-test.each(["48 x 40 x 52 in", '48x40x52"', "48L x 40W x 52H in"])(
-  "the one unit that ends %s holds for all three, whatever the fields are set to",
+test.each(["48 x 40 x 52 in", '48x40x52"', "48L x 40W x 52H in", "48in x 40 x 52"])(
+  "the one unit in %s holds for all three, whatever the fields are set to",
   (pasted) => {
     expect(inchesOf(pasted, "cm")).toEqual([48, 40, 52]);
   },
 );
+
+test.each(["48 x 40 x 6 ft", "48x40x6'"])("%s is a pallet, not a load 40 ft wide", (pasted) => {
+  expect(inchesOf(pasted, "cm")).toEqual([48, 40, 72]);
+});
+
+test.each(["20 x 4 x 4.5 ft", "20 x 4 x 4 ft 6 in"])("%s is all in feet", (pasted) => {
+  expect(inchesOf(pasted, "in")).toEqual([240, 48, 54]);
+});
 
 test("sides labelled in another order are not taken as length, width and height", () => {
   expect(inchesOf("52H x 40W x 48L", "in")).toEqual([undefined, 40, undefined]);

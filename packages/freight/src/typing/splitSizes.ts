@@ -1,9 +1,13 @@
 import type { Side } from "../units.ts";
 import { termsOf } from "./parseAmount.ts";
 import { plainCharacters } from "./plainCharacters.ts";
+import { unitNamed, WRITTEN_UNITS } from "./writtenUnits.ts";
 
 const MAX_PASTED_LENGTH = 130;
 const TIMES = /[x×✕✖*]|by/;
+
+// Even an oversize load is seldom wider.
+const WIDEST_LOAD_FT = 16;
 
 // The letter that may name a side before or after its size: L48, L: 48, 48"L, 48 (L).
 const sideLabel = (letter: string) =>
@@ -16,13 +20,24 @@ export function splitSizes(text: string): Record<Side, string> | null {
   const parts = plainCharacters(text).split(TIMES);
   if (parts.length !== 3 || !parts.every((part) => /\d/.test(part))) return null;
 
-  const [length = "", width = "", height = ""] = SIDE_LABELS.map((label, index) =>
-    parts[index]?.trim().replace(label, "").trim(),
+  const sizes = SIDE_LABELS.map((label, index) =>
+    (parts[index] ?? "").trim().replace(label, "").trim(),
   );
-  const [lastTerm, extraTerm] = termsOf(height);
-  const onlyLastHasUnit = termsOf(length + width).every(({ unitName }) => !unitName);
-  const sharedUnit = onlyLastHasUnit && !extraTerm ? lastTerm?.unitName : undefined;
-  return sharedUnit
-    ? { length: `${length} ${sharedUnit}`, width: `${width} ${sharedUnit}`, height }
-    : { length, width, height };
+  const unitName = sharedUnitName(sizes);
+  const [length = "", width = "", height = ""] = sizes.map((size) =>
+    unitName && !unitNameOf(size) ? `${size} ${unitName}` : size,
+  );
+  return { length, width, height };
+}
+
+/** The unit of the sizes that name none: the first one written, but 48 x 40 x 6 ft is a pallet. */
+function sharedUnitName(sizes: string[]): string | undefined {
+  const written = sizes.map(unitNameOf).find((name) => name && unitNamed(name));
+  if (!written || unitNamed(written) !== WRITTEN_UNITS.ft) return written;
+  const bare = sizes.filter((size) => !unitNameOf(size));
+  return bare.every((size) => parseFloat(size) > WIDEST_LOAD_FT) ? "in" : written;
+}
+
+function unitNameOf(size: string): string | undefined {
+  return termsOf(size)[0]?.unitName;
 }
