@@ -1,4 +1,4 @@
-import { checkMeasurement, type ClassTable } from "@cubeslip/freight";
+import { checkMeasurement, measurementSchema, type ClassTable } from "@cubeslip/freight";
 import { z } from "zod";
 import { accountDeleted } from "../account/accountDeleted.ts";
 import type { Backend } from "../backend.ts";
@@ -7,6 +7,7 @@ import { storeNewerRecords } from "./pushRepository.ts";
 import { purgedRecordSchema, type PushResult, type SyncedRecord } from "./syncSchemas.ts";
 
 const anythingWithId = z.object({ id: z.string() });
+const compiledMeasurementSchema = z.compile(measurementSchema);
 
 /**
  * Answers for each input, in order. Only an invalid record is refused: a replay or a lost
@@ -35,9 +36,8 @@ export async function pushRecords({ db, now }: Backend, userId: string, inputs: 
 }
 
 function readRecord(input: unknown, tables: ClassTable[]): SyncedRecord | { reason: string } {
-  const check = checkMeasurement(input, (wanted) =>
-    tables.find(({ version }) => version === wanted),
-  );
+  const tableOfVersion = (wanted: string) => tables.find(({ version }) => version === wanted);
+  const check = checkMeasurement(input, tableOfVersion, compiledMeasurementSchema);
   if (check.ok) return check.measurement;
 
   // After a restore, phones hand back the bare markers that the backup may lack.

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { MAX_NOTES_LENGTH, MAX_REFERENCE_LENGTH } from "../limits.ts";
 import { bundledClassTable } from "../rating/classTable.ts";
 import { rateFreight } from "../rating/rateFreight.ts";
@@ -33,6 +33,15 @@ const check = (changes) => checkMeasurement({ ...pallet, ...changes }, tableOf);
 
 test("a valid record comes back as it is", () => {
   expect(check({})).toEqual({ ok: true, measurement: pallet });
+});
+
+test("saving record after record on a phone runs no generated code", () => {
+  const makeFunction = vi.spyOn(globalThis, "Function");
+  onTestFinished(() => makeFunction.mockRestore());
+
+  for (let saves = 0; saves < 10; saves++) check({});
+
+  expect(makeFunction).not.toHaveBeenCalled();
 });
 
 test("fields that are not a measurement's are dropped", () => {

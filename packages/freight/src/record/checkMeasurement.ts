@@ -1,4 +1,3 @@
-import { z } from "zod";
 import type { ClassTable } from "../rating/classTable.ts";
 import { rateFreight, type Rating } from "../rating/rateFreight.ts";
 import { measurementSchema, type Measurement } from "./measurement.ts";
@@ -11,16 +10,17 @@ export type MeasurementCheck =
 // Half a hundredth, with a little room for floating point.
 const TWO_DECIMALS_SLACK = 0.005001;
 
-// The compiled schema parses several times faster. It is built on first use, to spare start-up.
-let compiledSchema: typeof measurementSchema | undefined;
-
-/** The one validator of app and server. It hands back UTC times and a lower-case id. */
+/**
+ * The one validator of app and server. It hands back UTC times and a lower-case id. The server,
+ * which checks records in bulk, hands in a compiled `schema`.
+ */
 export function checkMeasurement(
   input: unknown,
   tableOfVersion: (version: string) => ClassTable | null | undefined,
+  schema = measurementSchema,
 ): MeasurementCheck {
-  compiledSchema ??= z.compile(measurementSchema);
-  const parsed = compiledSchema.safeParse(input);
+  // Code that zod writes at run time misses Babel, on which Hermes relies to scope let and const.
+  const parsed = schema.safeParse(input, { jitless: true });
   if (!parsed.success) {
     const [issue] = parsed.error.issues;
     const isInScan = !issue || issue.path[0] === "scan";
