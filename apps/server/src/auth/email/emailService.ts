@@ -21,11 +21,11 @@ const TRIES_PER_CODE = 5;
 /** Emails a new code. It never looks for an account, so known and unknown emails answer alike. */
 export async function sendCode(backend: Backend, email: string, ip: string) {
   const { db, keys, mailer, now } = backend;
-  const allowances: Allowance[] = [
+  const emailAllowances: Allowance[] = [
     ["codesPerEmail", email],
     ["resend", email],
-    ["codesPerIp", ip],
   ];
+  const allowances: Allowance[] = [...emailAllowances, ["codesPerIp", ip]];
   await spendAllowances(backend, allowances);
 
   const code = sixDigits(randomInt(1_000_000));
@@ -33,8 +33,14 @@ export async function sendCode(backend: Backend, email: string, ip: string) {
     await mailer.sendMail({ to: email, ...codeEmail(code, CODE_LIFETIME_MINUTES) });
   } catch (cause) {
     // Nothing was sent, so Retry must work at once and an earlier code must stay valid.
+    if (isAddressRefused(cause)) {
+      await refundAllowances(backend, emailAllowances);
+      throw new ApiFailure("invalid_request", "No email can be sent to that address.", { cause });
+    }
     await refundAllowances(backend, allowances);
-    throw whyNotSent(cause);
+    throw new ApiFailure("unavailable", "Sign-in is unavailable: the email could not be sent.", {
+      cause,
+    });
   }
 
   const expiresAt = addMs(now(), CODE_LIFETIME_MINUTES * MINUTE_MS);
@@ -58,14 +64,4 @@ export async function verifyCode(backend: Backend, email: string, code: string) 
   await refundAllowances(backend, wrongCodes);
 
   return openSession(backend, await findOrCreateUser(db, email, now()));
-}
-
-function whyNotSent(cause: unknown): ApiFailure {
-  return isAddressRefused(cause)
-    ? new ApiFailure("invalid_request", "No email can be sent to that address. Check it.", {
-        cause,
-      })
-    : new ApiFailure("unavailable", "Sign-in is unavailable: the email could not be sent.", {
-        cause,
-      });
 }

@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test } from "vitest";
+import { startMailRelay } from "../../../../../test/support/real-server/mailRelay.ts";
 import { startRealServer } from "../../../../../test/support/realServer.ts";
 import { call } from "../../../test/phone.ts";
 import { anEmail } from "../../../test/samples.ts";
@@ -23,6 +24,16 @@ test("a warehouse on one address gets 300 codes an hour", async () => {
   const askFrom = await serverThatSent(299, WAREHOUSE, BEHIND_PROXY);
 
   expect([await askFrom(WAREHOUSE), await askFrom(WAREHOUSE)]).toEqual([200, 429]);
+});
+
+test("an address that the relay refuses counts against its network", async () => {
+  const relay = await startMailRelay({
+    onRcptTo: (_to, _, answer) => answer(new Error("Unknown")),
+  });
+  onTestFinished(relay.close);
+  const askFrom = await serverThatSent(299, WAREHOUSE, { ...BEHIND_PROXY, SMTP_URL: relay.url });
+
+  expect([await askFrom(WAREHOUSE), await askFrom(WAREHOUSE)]).toEqual([400, 429]);
 });
 
 test("behind a proxy, one address at its limit does not lock out another", async () => {
