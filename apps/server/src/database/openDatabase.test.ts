@@ -1,3 +1,4 @@
+import { Pool } from "pg";
 import { afterAll, expect, onTestFinished, test, vi } from "vitest";
 import { runStatement } from "../../../../dev/database.ts";
 import { createSurroundings } from "../../../../test/support/real-server/surroundings.ts";
@@ -7,40 +8,36 @@ import { inTransaction } from "./transaction.ts";
 const { settings, close } = await createSurroundings();
 afterAll(close);
 
+const TIMEOUT_SECONDS = 20;
 const SILENCE = "SELECT pg_sleep(600)";
 
 async function open(changes) {
   const db = await openDatabase({
     DATABASE_URL: settings.DATABASE_URL,
     DATABASE_CONNECTIONS: 1,
-    DATABASE_TIMEOUT_SECONDS: 20,
+    DATABASE_TIMEOUT_SECONDS: TIMEOUT_SECONDS,
     ...changes,
   });
   onTestFinished(() => db.end());
   return db;
 }
 
-/** Lets the time limit pass for each statement that `work` waits on. */
-async function withTimeRunningOut(work) {
-  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"], shouldClearNativeTimers: true });
-  const [outcome] = await Promise.allSettled([work(), vi.advanceTimersByTimeAsync(60_000)]);
-  vi.useRealTimers();
-  return outcome;
-}
-
 test("a database that falls silent fails the query instead of holding it", async () => {
   const db = await open();
+  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"], shouldClearNativeTimers: true });
+  onTestFinished(() => void vi.useRealTimers());
 
-  const { reason } = await withTimeRunningOut(() => db.query(SILENCE));
+  const waiting = [db.query(SILENCE), vi.advanceTimersByTimeAsync(TIMEOUT_SECONDS * 1000)];
 
-  expect(reason.message).toMatch(/timeout/);
+  await expect(Promise.all(waiting)).rejects.toThrow("Query read timeout");
 });
 
 test("a write after a transaction that could not be rolled back is committed", async () => {
-  const db = await open();
-  await withTimeRunningOut(() => inTransaction(db, (tx) => tx.query(SILENCE)));
+  const db = new Pool({ connectionString: settings.DATABASE_URL, max: 1, query_timeout: 100 });
+  onTestFinished(() => db.on("error", () => {}).end());
+  await inTransaction(db, (tx) => tx.query("SELECT pg_sleep(1)")).catch(() => {});
 
-  await db.query("CREATE TABLE kept AS SELECT 1 AS pallets");
+  await db.query({ text: "CREATE TABLE kept AS SELECT 1 AS pallets", query_timeout: 30_000 });
 
   expect((await runStatement(settings.DATABASE_URL, "TABLE kept")).rows).toEqual([{ pallets: 1 }]);
 });
