@@ -16,7 +16,7 @@ import { Button, IconButton } from "@/shared/ui";
 import { ScreenFrame } from "@/widgets/screen-frame";
 
 export function HistoryPage() {
-  const { choices, filter, change, clear } = useFilterChoices();
+  const { choices, filter, settledFilter, change, clear } = useFilterChoices();
   const openExport = () => router.navigate({ pathname: "/export", params: filterToParams(filter) });
   return (
     <ScreenFrame
@@ -31,10 +31,10 @@ export function HistoryPage() {
         searchShortcut={<BarcodeButton onRead={(search) => change({ search })} />}
       />
       <HistoryList
-        filter={filter}
+        filter={settledFilter}
         notices={<PendingBanner />}
         renderItem={renderRow}
-        whenEmpty={isNarrowed(filter) ? <NoMatches onClear={clear} /> : <EmptyHistory />}
+        whenEmpty={isNarrowed(settledFilter) ? <NoMatches onClear={clear} /> : <EmptyHistory />}
       />
     </ScreenFrame>
   );

@@ -15,16 +15,14 @@ export function HomePage() {
   const whenEmpty = useIsRestoring() ? <AwaitingRestore /> : <NoMeasurementsYet />;
   return (
     <ScreenFrame title="Cubeslip" inTab leading={<BrandMark size={size.largeIcon} />}>
+      <TodayCard totals={recentWork.data?.totals} />
+      <StartButtons />
+      {/* Below the buttons, so that they never move under a finger when a sync ends. */}
+      <PendingBanner />
       <Loaded query={recentWork}>
-        {({ totals, latest }) => (
-          <>
-            <TodayCard totals={totals} />
-            <StartButtons />
-            {/* Below the buttons, so that they never move under a finger when a sync ends. */}
-            <PendingBanner />
-            {latest.length > 0 ? <LatestMeasurements measurements={latest} /> : whenEmpty}
-          </>
-        )}
+        {({ latest }) =>
+          latest.length > 0 ? <LatestMeasurements measurements={latest} /> : whenEmpty
+        }
       </Loaded>
     </ScreenFrame>
   );

@@ -3,10 +3,13 @@ import { useUserDefaults } from "@/entities/user-defaults/model/userDefaults";
 import type { Totals } from "./measurementTotals";
 
 /** The summary card's tiles. A sum has no unit that it was entered in, so it takes the default. */
-export function useTotalsTiles({ cubicFeet, totalWeightLb }: Totals) {
+export function useTotalsTiles(totals: Totals | undefined) {
   const { defaultWeightUnit } = useUserDefaults().data ?? INITIAL_DEFAULTS;
   return [
-    { label: "Total cube", value: formatCube(cubicFeet) },
-    { label: "Total weight", value: formatWeight(totalWeightLb, defaultWeightUnit) },
+    { label: "Total cube", value: totals ? formatCube(totals.cubicFeet) : "–" },
+    {
+      label: "Total weight",
+      value: totals ? formatWeight(totals.totalWeightLb, defaultWeightUnit) : "–",
+    },
   ];
 }

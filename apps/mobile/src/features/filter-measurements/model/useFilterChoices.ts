@@ -14,19 +14,21 @@ export interface FilterChoices {
 
 const NO_CHOICES: FilterChoices = { search: "", days: "all", classes: [] };
 
-/** What the person has chosen, and the filter that follows from it once typing pauses. */
+/** What the person has chosen, and the filter that follows from it. */
 export function useFilterChoices() {
   const [choices, setChoices] = useState(NO_CHOICES);
-  const [search] = useDebounce(choices.search, TYPING_PAUSE_MS);
+  const [settledSearch] = useDebounce(choices.search, TYPING_PAUSE_MS);
   const today = useToday();
   const filter: MeasurementFilter = {
-    search,
+    search: choices.search,
     range: chosenRange(choices.days, today),
     classes: choices.classes,
   };
   return {
     choices,
     filter,
+    /** For queries: its search follows only once typing pauses. */
+    settledFilter: { ...filter, search: settledSearch },
     change: (change: Partial<FilterChoices>) => setChoices((old) => ({ ...old, ...change })),
     clear: () => setChoices(NO_CHOICES),
   };

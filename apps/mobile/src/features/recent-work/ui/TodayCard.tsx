@@ -3,13 +3,14 @@ import { useTotalsTiles } from "@/entities/measurement/model/useTotalsTiles";
 import { formatCount, nounFor } from "@/shared/lib/counts";
 import { SummaryCard } from "@/shared/ui";
 
-export function TodayCard({ totals }: { totals: Totals }) {
+/** It holds its place while the totals load, so that measuring never waits for them. */
+export function TodayCard({ totals }: { totals: Totals | undefined }) {
   const tiles = useTotalsTiles(totals);
   return (
     <SummaryCard
       label="Today"
-      figure={formatCount(totals.count)}
-      suffix={nounFor(totals.count, "measurement")}
+      figure={totals ? formatCount(totals.count) : "–"}
+      suffix={totals && nounFor(totals.count, "measurement")}
       tiles={tiles}
     />
   );
