@@ -12,7 +12,17 @@ export default defineConfig({
         test: {
           name: "logic",
           include: ["**/*.test.ts"],
-          exclude: [...configDefaults.exclude, "test/browser/**"],
+          exclude: [...configDefaults.exclude, "test/browser/**", "apps/server/**"],
+          setupFiles: ["test/support/seedProperties.ts"],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: "server",
+          include: ["apps/server/**/*.test.ts"],
+          // Each file has its own server and database, so they can share loaded modules.
+          isolate: false,
           setupFiles: ["test/support/seedProperties.ts"],
         },
       },
