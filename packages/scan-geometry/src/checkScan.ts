@@ -4,13 +4,14 @@ import {
   FLOOR_MARKS,
   SHEET_MARKS,
   TOP_MARKS,
+  type ImageSize,
   type MarkName,
   type Marks,
   type Pixel,
   type Scale,
   type ScanCase,
 } from "./scanCase.ts";
-import { tiltOf } from "./space/camera.ts";
+import { focalPxOf, tiltOf } from "./space/camera.ts";
 import { isInPicture, offLinePx, pxPerPoint } from "./space/picture.ts";
 
 /** A finger cannot place a mark this close to a line and mean it to be off the line. */
@@ -19,6 +20,8 @@ const FINEST_PT = 1;
 const FEWEST_MARKS = 4;
 /** Three corners fix a rectangle. */
 const FEWEST_SHEET_MARKS = 3;
+/** No phone's lens is outside these, and a fit that starts so far off seldom finds the box. */
+const POSSIBLE_LENS_MM = { shortest: 10, longest: 240 };
 
 /** What is impossible about a scan's numbers or marks, and what to do; null when nothing is. */
 export function faultIn(scan: ScanCase): string | null {
@@ -42,9 +45,14 @@ export function usablePartOf(scan: ScanCase): ScanCase {
   return {
     ...scan,
     marks,
-    focalPx: focalPx !== null && isPositive(focalPx) ? focalPx : null,
+    focalPx: focalPx !== null && isPossibleLens(focalPx, scan.image) ? focalPx : null,
     gravity: gravity !== null && isPositive(Math.hypot(...gravity)) ? gravity : null,
   };
+}
+
+function isPossibleLens(focalPx: number, image: ImageSize): boolean {
+  const { shortest, longest } = POSSIBLE_LENS_MM;
+  return focalPx >= focalPxOf(shortest, image) && focalPx <= focalPxOf(longest, image);
 }
 
 function isPositive(value: number): boolean {

@@ -103,6 +103,10 @@ describe("sizes", () => {
     expect(errorIn(scan, CARTON_SIZES)).toBeLessThan(0.3);
   });
 
+  test.each([26, 1e6])("a focal length of %d pixels is ignored", (focalPx) => {
+    expect(fit({ ...pallet, focalPx })).toEqual(fit({ ...pallet, focalPx: null }));
+  });
+
   test("an overhang counts in the size", () => {
     expect(Math.abs(fit(loadBetween([-5, 53], [0, 40])).lengthIn - 58)).toBeLessThan(1);
   });
