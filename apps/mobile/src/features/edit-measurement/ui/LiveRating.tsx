@@ -61,12 +61,14 @@ export function LiveRating({ form, table }: { form: FormFields; table: ClassTabl
 }
 
 function StripText(props: ComponentProps<typeof Text>) {
+  const styles = useStyles();
   return (
     <Text
       variant="detail"
       weight="semibold"
       color="onSummary"
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={styles.text}
       {...props}
     />
   );
@@ -82,6 +84,7 @@ const useStyles = stylesFor((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.summary,
   },
+  text: { maxWidth: "100%" },
   lines: { flex: 1 },
   line: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md },
 }));

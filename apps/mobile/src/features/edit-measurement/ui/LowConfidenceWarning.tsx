@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { Keyboard } from "react-native";
 import type { DraftScan } from "@/entities/draft/model/draft";
 import { isLowConfidence } from "@/entities/measurement/model/isLowConfidence";
 import { LOW_CONFIDENCE_WARNING } from "@/entities/measurement/model/labels";
@@ -12,7 +13,13 @@ export function LowConfidenceWarning({ scan }: { scan: DraftScan }) {
       tone="warning"
       title={LOW_CONFIDENCE_WARNING}
       message={scan.advice ?? "Check the sizes with a tape, and type them in."}
-      action={{ label: "Re-scan", onPress: () => router.navigate("/scan") }}
+      action={{ label: "Re-scan", onPress: scanAgain }}
     />
   );
+}
+
+/** The camera opens above the form, which keeps all that was typed. */
+function scanAgain() {
+  Keyboard.dismiss();
+  router.navigate("/scan");
 }
