@@ -198,7 +198,16 @@ describe("doubt", () => {
       "topFar",
     );
 
-    expect(fitScan(oneFace).refused).toMatch(/Mark more corners/);
+    expect(fitScan(oneFace).refused).toMatch(/Mark the right floor corner/);
+  });
+
+  test("a top at eye level gives no depth, so the refusal asks for a skipped floor corner", () => {
+    const view = lookAtBox({ ...LOAD, heightIn: 55 });
+    const crate = exactScan(view, { kind: "phoneHeight", heightIn: 55, learnt: true });
+
+    expect(fitScan(withoutMarks(crate, "floorLeft", "floorRight")).refused).toMatch(
+      /Mark the left floor corner/,
+    );
   });
 });
 

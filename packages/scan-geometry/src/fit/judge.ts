@@ -1,5 +1,6 @@
+import { CORNER_WORDS } from "../cornerWords.ts";
 import type { Side } from "../reading.ts";
-import type { ScanCase } from "../scanCase.ts";
+import { FLOOR_MARKS, type ScanCase } from "../scanCase.ts";
 import { minus, plus, times } from "../space/vector.ts";
 import { shareOf } from "../statistics.ts";
 import { placedMarks } from "./corners.ts";
@@ -8,7 +9,9 @@ import type { Explanation } from "./refine.ts";
 import type { Sample } from "./sample.ts";
 import { boundsOf, cameraOf, type Scene } from "./scene.ts";
 
-/** Honest errors leave a misfit of under two a mark; this much more is not chance. */
+/** Honest errors leave a misfit of at most one for each of a mark's two coordinates. */
+const MISFIT_PER_MARK = 2;
+/** This much more than that is not chance. */
 const MISFIT_BEYOND_CHANCE = 16;
 /** A margin over this share of its size says nothing of use, unless it is small in itself. */
 const WIDEST_MARGIN = { share: 0.4, floorIn: 3 };
@@ -29,7 +32,8 @@ export function reasonToRefuse(
   { best, samples, measured }: Findings,
   sides: readonly Side[],
 ): string | null {
-  if (best.misfit > 2 * placedMarks(scan.marks).length + MISFIT_BEYOND_CHANCE) return NO_BOX_FITS;
+  const honestMisfit = MISFIT_PER_MARK * placedMarks(scan.marks).length;
+  if (best.misfit > honestMisfit + MISFIT_BEYOND_CHANCE) return NO_BOX_FITS;
   if (shareOf(samples, ({ assumed }) => assumed.otherPallet) > SURELY_OTHER_PALLET) {
     return "This pallet does not look like the size that you chose. Check its size and the floor marks.";
   }
@@ -40,8 +44,10 @@ export function reasonToRefuse(
     measured.marginIn[side] <
     Math.max(WIDEST_MARGIN.floorIn, WIDEST_MARGIN.share * measured.sizesIn[side]);
   if (sides.every(isUseful)) return null;
-  return measured.seemsToOverhang
-    ? SEEMS_TO_OVERHANG
+  if (measured.seemsToOverhang) return SEEMS_TO_OVERHANG;
+  const skipped = FLOOR_MARKS.find((name) => !scan.marks[name]);
+  return skipped
+    ? `These marks leave the size open. Mark the ${CORNER_WORDS[skipped]}, or retake from where it shows.`
     : "These marks leave the size open. Mark more corners, or retake from closer and off a corner.";
 }
 
