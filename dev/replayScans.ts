@@ -64,8 +64,7 @@ function readCases(path: string | undefined): string {
   }
 }
 
-for (const [index, line] of readCases(process.argv[2])
-  .split(/\r\n?|\n/)
-  .entries()) {
+const lines = readCases(process.argv[2]).split(/\r\n?|\n/);
+for (const [index, line] of lines.entries()) {
   if (line.trim() !== "") console.log(JSON.stringify(answerLine(line.trim(), index + 1)));
 }

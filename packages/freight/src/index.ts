@@ -35,7 +35,6 @@ export * from "./text/calculationSteps.ts";
 export * from "./text/checkBarcode.ts";
 export { cleanText } from "./text/cleanText.ts";
 export {
-  cubeFigure,
   densityFigure,
   formatCube,
   formatDensity,

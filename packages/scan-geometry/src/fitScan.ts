@@ -14,7 +14,7 @@ import { lengthSideOf, outlineOf } from "./space/box.ts";
 
 /** Something that no explanation allows for can always be wrong. */
 const HIGHEST_CONFIDENCE = 0.99;
-/** As much as fits in half a frame. */
+/** The work that a refit may do during a drag: as much as fits in half a frame. */
 const DRAG = { explanations: 5, sampleCount: 120 };
 
 export type Fit = Reading & {

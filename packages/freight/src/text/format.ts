@@ -54,15 +54,11 @@ export function formatMargin(inches: number, unit: LengthUnit): string {
   return `± ${Big(fromStored(inches, unit)).round(1, Big.roundUp).toFixed()} ${unit}`;
 }
 
-/** "53.33". A cube under 0.1 gets two significant digits ("0.0046"), so none shows as zero. */
-export function cubeFigure(cubicFeet: number): string {
-  const cube = withoutFloatNoise(cubicFeet);
-  return cubicFeet < 0.1 ? cube.prec(2).toFixed() : groupThousands(cube.toFixed(2));
-}
-
-/** "53.33 cu ft" */
+/** "53.33 cu ft". A cube under 0.1 gets two significant digits, so none shows as zero. */
 export function formatCube(cubicFeet: number): string {
-  return `${cubeFigure(cubicFeet)} cu ft`;
+  const cube = withoutFloatNoise(cubicFeet);
+  const figure = cubicFeet < 0.1 ? cube.prec(2).toFixed() : groupThousands(cube.toFixed(2));
+  return `${figure} cu ft`;
 }
 
 /** "27.00" */

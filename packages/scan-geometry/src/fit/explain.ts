@@ -44,17 +44,23 @@ export function explain(scan: ScanCase): Explanation[] {
 
   // Answers take turns, so that a rare one such as a stray mark is reached early.
   const turns: Answer[] = [];
-  const longestWaiting = (a: Change, b: Change) =>
-    turns.lastIndexOf(b.to) < turns.lastIndexOf(a.to) ? b : a;
-  for (let open = openLead(leads); open && tried.size < MOST_TRIES; open = openLead(leads)) {
+  while (tried.size < MOST_TRIES) {
+    const open = openLead(leads);
+    if (!open) break;
     const { lead } = open;
-    const change = open.changes.reduce(longestWaiting);
+    const change = longestWaiting(open.changes, turns);
     turns.push(change.to);
     lead.changes = lead.changes.filter((other) => other !== change);
     const answers = lead.answers.map((answer) => (answer === change.from ? change.to : answer));
     tryAnswers(answers, lead.explanation.scene);
   }
   return leads.map((lead) => lead.explanation);
+}
+
+/** The change whose answer had its last turn longest ago, or never had one. */
+function longestWaiting(changes: Change[], turns: Answer[]): Change {
+  const lastTurn = ({ to }: Change) => turns.lastIndexOf(to);
+  return changes.reduce((longest, next) => (lastTurn(next) < lastTurn(longest) ? next : longest));
 }
 
 function changesTo(answers: Answer[], questions: Question[]): Change[] {

@@ -11,7 +11,10 @@ import { moveScene, type Scene, type Unknown } from "./scene.ts";
 const SETTLED_GAIN = 1;
 /** Sound assumptions settle in one to five steps; the rest are not worth more time. */
 const MOST_STEPS = 12;
+/** The shares of a step to try in turn, since a whole one can overshoot. */
 const SHORTER_STEPS = [1, 1 / 3, 1 / 10, 1 / 50];
+/** A fit is given up when this many times the next step's gain would still not save it. */
+const HOPED_FOR_GAINS = 2;
 
 /** The scene that best fits the marks under one set of assumptions. */
 export type Explanation = {
@@ -46,7 +49,8 @@ export function refine(
 
   let at = progressAt(start, problem, Infinity);
   for (let steps = 0; at && at.next.gain > SETTLED_GAIN && steps < MOST_STEPS; steps++) {
-    if (logWeightAt(at.misfit - 2 * at.next.gain, at.next) < leastLogWeight) return null;
+    const hopedMisfit = at.misfit - HOPED_FOR_GAINS * at.next.gain;
+    if (logWeightAt(hopedMisfit, at.next) < leastLogWeight) return null;
     const better = improve(at, problem);
     if (!better) break;
     at = better;
@@ -81,6 +85,7 @@ function progressAt(scene: Scene, problem: Problem, misfitToBeat: number): Progr
   return next && { scene, misfit: errors.misfit, next };
 }
 
+/** Wide beliefs and rough marks can explain anything, so their weight is cut by their room. */
 function logRoomGiven({ beliefs, marks }: Problem): number {
   return (
     sum(beliefs.map(({ spread }) => Math.log(spread))) +

@@ -1,6 +1,6 @@
 import { around, aroundLog, type Answer, type Question } from "../fit/assumptions.ts";
 import { EDGE_UNKNOWNS } from "../fit/scene.ts";
-import type { EdgeScale, PalletScale, ScanCase, SheetScale } from "../scanCase.ts";
+import type { EdgeScale, Marks, PalletScale, ScanCase, SheetScale } from "../scanCase.ts";
 import { sheetBendsPx } from "../checkScan.ts";
 
 /** Pallets are built to about a quarter of an inch. */
@@ -20,10 +20,7 @@ export function scaleQuestion({ scale, marks }: ScanCase): Question {
     case "pallet":
       return palletQuestion(scale);
     case "sheet":
-      return sheetQuestion(
-        scale,
-        sheetBendsPx(marks).every((bend) => bend > 0),
-      );
+      return sheetQuestion(scale, marks);
     case "edge":
       return [knownEdge(scale)];
     case "phoneHeight":
@@ -47,7 +44,8 @@ function palletQuestion({ lengthIn, widthIn }: PalletScale): Question {
   return [pallet(0.5, lengthIn, widthIn), pallet(0.5, widthIn, lengthIn), other];
 }
 
-function sheetQuestion({ lengthIn, widthIn }: SheetScale, clockwise: boolean): Question {
+function sheetQuestion({ lengthIn, widthIn }: SheetScale, marks: Marks): Question {
+  const clockwise = sheetBendsPx(marks).every((bend) => bend > 0);
   const sheet = (firstIn: number, secondIn: number) => ({
     chance: 0.5,
     sheet: { firstIn, secondIn: clockwise ? -secondIn : secondIn },
