@@ -110,7 +110,7 @@ test("a snapshot that is not uploaded yet says so until it arrives", async () =>
   await press(/PRO 1042/);
   await screen.findByText("Snapshot not uploaded yet");
 
-  await act(() => account.upload(PALLET.id, someJpeg()));
+  await account.upload(PALLET.id, someJpeg());
 
   expect(await screen.findByRole("img", { name: "Snapshot" })).toBeOnTheScreen();
 });

@@ -48,13 +48,13 @@ export function createOracle() {
   }
 
   function judgeSnapshot(record, copies) {
-    const holders = copies.filter(({ files }) => files.includes(`${record.snapshotRef}.jpg`));
+    const holders = copies.filter(({ pictures }) => pictures.includes(record.snapshotRef));
     if (holders.length === copies.length) return;
     if (holders.length > 0) faults.push(`diverged: the snapshot of ${record.id}`);
     else if (!mayBeGone(record)) faults.push(`lost: the snapshot of ${record.id}`);
   }
 
-  /** Each copy is `{ records, defaults, files }`. Returns all that went wrong in the run. */
+  /** Each copy is `{ records, defaults, pictures }`. Returns all that went wrong in the run. */
   function judge(server, phones) {
     const versionOn = (copy, id) =>
       id === "defaults" ? copy.defaults : copy.records.find((record) => record.id === id);

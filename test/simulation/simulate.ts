@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import { fakeApi } from "../fake-server/fakeApi.ts";
 import { manualClock } from "../support/manualClock.ts";
 import { seededDice } from "./dice.ts";
@@ -77,14 +78,20 @@ async function syncCalmly({ phones, network }) {
 
 async function copyOnServer(account) {
   const { defaults } = account.pull({});
-  return { records: account.records(), defaults, files: await account.media.list() };
+  return { records: account.records(), defaults, pictures: await hashesIn(account.media) };
 }
 
 async function copyOnPhone(phone) {
   return {
     records: await phone.records(),
     defaults: await phone.defaults(),
-    files: await phone.snapshots.list(),
+    pictures: await hashesIn(phone.snapshots),
     pendingCount: await phone.sync.countPending(),
   };
+}
+
+/** By content, so that a wrong picture under the right name does not count. */
+async function hashesIn(folder) {
+  const names = await folder.list();
+  return Promise.all(names.map(async (name) => hash("sha256", await folder.read(name))));
 }

@@ -36,5 +36,5 @@ export function SyncTriggers() {
 async function firstScreenDrawn(queries: QueryClient): Promise<void> {
   // This joins the reads that the screen has under way, and starts none.
   await queries.refetchQueries({ fetchStatus: "fetching" }, { cancelRefetch: false });
-  await new Promise(requestAnimationFrame);
+  await new Promise((resolve) => requestAnimationFrame(resolve));
 }
