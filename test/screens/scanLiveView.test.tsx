@@ -120,9 +120,18 @@ test("a phone without motion sensors says so, and still scans", async () => {
   expect(worstError([48, 40, 48])).toBeLessThanOrEqual(2);
 });
 
+test("readings from sensors that the phone calls unavailable are not used", async () => {
+  const { phone } = await openScan(phoneWith("motion", { present: false }));
+
+  await aimAt(phone, PALLET_VIEW);
+
+  expect(screen.queryByTestId("floor-plane")).toBeNull();
+});
+
 test("a covered Scan screen lets go of the camera, the sensors and the display", async () => {
   const stopListening = jest.fn();
   const { phone } = await openScan(phoneWith("motion", { listen: () => stopListening }));
+  await aimAt(phone, PALLET_VIEW);
   const [{ value: letSleep }] = phone.system.keepAwake.mock.results;
   expect(letSleep).not.toHaveBeenCalled();
 

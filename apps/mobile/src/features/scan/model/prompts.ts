@@ -26,7 +26,7 @@ export function promptFor(held: Measured): string {
   const next = nextCorner(held);
   if (!next) return held.fit ? "Ready to capture" : "Check the marks";
   // Four marks cannot show the fit that a load overhangs all round, but the person can see it.
-  return `${held.fit ? "Box misses the load? Mark" : "Check the marks, or add"} the ${CORNER_WORDS[next]}`;
+  return `${held.fit ? "Box misses the load?\nMark" : "Check the marks, or add"} the ${CORNER_WORDS[next]}`;
 }
 
 export function gripLabel({ name, kind }: Grip): string {
@@ -47,7 +47,9 @@ export function scaleHint(kind: ScaleChoice["kind"], phoneHeight: PhoneHeightSca
 }
 
 /** How to mark, for as long as there are no sizes. */
-export function markingHint({ isBox, steps }: Marking): string {
+export function markingHint({ choice, isBox, steps }: Marking): string {
+  if (choice.kind === "edge" && choice.lengthIn === null)
+    return "Tap “Not set” and type the edge's length.";
   if (!isBox) return "Mark its pallet, or where a box would stand.";
   return steps.length < 2
     ? "Touch, slide onto the corner, and lift."

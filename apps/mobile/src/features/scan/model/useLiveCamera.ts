@@ -14,7 +14,7 @@ export function useLiveCamera() {
   const [motionLog] = useState(createMotionLog);
   // A store of its own, so that thirty readings a second redraw only the overlay.
   const [attitudes] = useState(() => createStore<Attitude | null>(() => null));
-  const [hasSensors, setHasSensors] = useState(true);
+  const [hasSensors, setHasSensors] = useState<boolean>();
   /** Null until the camera is ready. */
   const [shutter, setShutter] = useState<Shutter | null>(null);
   const [isTaking, setIsTaking] = useState(false);
@@ -26,15 +26,15 @@ export function useLiveCamera() {
   }, [motion]);
 
   useEffect(() => {
-    const stopListening = motion.listen((reading) => {
+    if (!hasSensors) return;
+    return motion.listen((reading) => {
       motionLog.add(reading);
       attitudes.setState(motionLog.attitude(), true);
     });
-    return () => {
-      stopListening();
-      awaitedStill.current = null;
-    };
-  }, [motion, motionLog, attitudes]);
+  }, [hasSensors, motion, motionLog, attitudes]);
+
+  // A still that arrives after the person has left is not wanted.
+  useEffect(() => () => void (awaitedStill.current = null), []);
 
   async function holdPicture() {
     if (!shutter || awaitedStill.current) return;
@@ -55,8 +55,8 @@ export function useLiveCamera() {
 
   return {
     attitudes,
-    hasSensors,
-    isReady: shutter !== null,
+    lacksSensors: hasSensors === false,
+    isReady: shutter !== null && hasSensors !== undefined,
     isTaking,
     retakeReason,
     setShutter,

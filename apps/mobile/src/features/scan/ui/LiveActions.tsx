@@ -2,6 +2,7 @@ import { space } from "@cubeslip/design-tokens";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/shared/ui";
 import type { LiveCamera } from "../model/useLiveCamera";
+import { useIsLargeText } from "./textScale";
 
 /** "Take picture" does what a tap on the floor does, within reach of a thumb. */
 export function LiveActions({
@@ -11,15 +12,18 @@ export function LiveActions({
   live: LiveCamera;
   onManualEntry: () => void;
 }) {
+  const hasRoomForTwo = !useIsLargeText();
   return (
     <View style={styles.row}>
       <Button label="Manual entry" kind="secondary" onPress={onManualEntry} style={styles.half} />
-      <Button
-        label="Take picture"
-        disabled={!live.isReady || live.isTaking}
-        onPress={live.holdPicture}
-        style={styles.half}
-      />
+      {hasRoomForTwo && (
+        <Button
+          label="Take picture"
+          disabled={!live.isReady || live.isTaking}
+          onPress={live.holdPicture}
+          style={styles.half}
+        />
+      )}
     </View>
   );
 }

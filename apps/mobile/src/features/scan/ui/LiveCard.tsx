@@ -25,7 +25,7 @@ export function LiveCard({ live, showsGuide }: { live: LiveCamera; showsGuide: b
   return (
     <ScanCard>
       {live.retakeReason && <Banner tone="danger" {...RETAKE_NOTICES[live.retakeReason]} />}
-      {!live.hasSensors && (
+      {live.lacksSensors && (
         <Banner
           tone="warning"
           title="This phone has no motion sensors"

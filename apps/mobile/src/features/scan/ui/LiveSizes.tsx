@@ -1,9 +1,11 @@
+import { space } from "@cubeslip/design-tokens";
 import { formatLength, formatMargin, quantityFigure, SIDES, type Side } from "@cubeslip/freight";
 import type { Reading } from "@cubeslip/scan-geometry";
 import { StyleSheet, View } from "react-native";
 import { useDraftLengthUnit } from "@/entities/draft/model/useDraft";
 import { Text } from "@/shared/ui";
 import { useShownReading } from "../model/useScan";
+import { MOST_BAR_TEXT_SCALE } from "./textScale";
 
 const LETTERS: Record<Side, string> = { length: "L", width: "W", height: "H" };
 
@@ -27,6 +29,7 @@ function LiveSize({ side, reading }: { side: Side; reading?: Reading }) {
     <View accessible aria-label={`Scanned ${side}: ${spoken}`} style={styles.size}>
       <Text
         variant="title"
+        maxFontSizeMultiplier={MOST_BAR_TEXT_SCALE}
         color={reading ? "text" : "muted"}
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -44,6 +47,6 @@ function LiveSize({ side, reading }: { side: Side; reading?: Reading }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: "row" },
+  row: { flex: 1, flexDirection: "row", gap: space.xs },
   size: { flex: 1 },
 });

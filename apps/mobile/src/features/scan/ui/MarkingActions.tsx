@@ -17,6 +17,8 @@ export function MarkingActions({ held, onCaptured }: { held: Measured; onCapture
   const { marking, fit, enclosure } = held;
   const next = nextCorner(held);
   const skip = next && canSkip(marking, next) ? () => scan.skip(next) : undefined;
+  // Until its top is pulled, the box's height is only where it started.
+  const isMeasured = enclosure ? hasPulledTop(marking) : fit !== undefined;
   return (
     <View style={styles.row}>
       <Tool label="Retake" icon="camera-outline" onPress={scan.retake} />
@@ -36,7 +38,7 @@ export function MarkingActions({ held, onCaptured }: { held: Measured; onCapture
       )}
       <Button
         label="Capture"
-        disabled={!fit && !enclosure}
+        disabled={!isMeasured}
         busy={isFrozen}
         onPress={capture}
         style={styles.capture}

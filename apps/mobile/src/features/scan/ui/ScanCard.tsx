@@ -2,6 +2,7 @@ import { size, space } from "@cubeslip/design-tokens";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { stylesFor } from "@/shared/theme";
+import { useScanState } from "../model/useScan";
 import { LiveSizes } from "./LiveSizes";
 import { ScaleButton } from "./ScaleButton";
 import { useIsLargeText } from "./textScale";
@@ -13,20 +14,26 @@ import { useIsLargeText } from "./textScale";
 export function ScanCard({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isMarking = useScanState((state) => state.held !== null);
+  // Under the live view there are no sizes yet, and large text needs their room for notices.
+  const showsSizes = isMarking || !isLargeText;
   return (
-    <View style={styles.card}>
-      <View style={styles.head}>
-        <LiveSizes />
-        {!isLargeText && <ScaleButton />}
-      </View>
+    <View style={[styles.card, isLargeText && styles.tallCard]}>
+      {showsSizes && (
+        <View style={styles.head}>
+          <LiveSizes />
+          {!isLargeText && <ScaleButton />}
+        </View>
+      )}
       <View style={styles.rest}>
         <ScrollView
           persistentScrollbar
           style={styles.scroller}
           contentContainerStyle={styles.content}
         >
-          {isLargeText && <ScaleButton />}
+          {showsSizes && isLargeText && <ScaleButton />}
           {children}
+          {!showsSizes && <ScaleButton />}
         </ScrollView>
       </View>
     </View>
@@ -34,13 +41,13 @@ export function ScanCard({ children }: { children: ReactNode }) {
 }
 
 const useStyles = stylesFor((colors) => ({
-  card: { flexGrow: 1, backgroundColor: colors.card },
+  card: { flexGrow: 1, paddingTop: space.sm, backgroundColor: colors.card },
+  tallCard: { minHeight: size.tile + 2 * size.target + space.sm },
   head: {
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
     paddingHorizontal: space.gutter,
-    paddingTop: space.sm,
     paddingBottom: space.xs,
   },
   rest: { flexGrow: 1, minHeight: size.tile },
