@@ -20,3 +20,13 @@ export async function keepSnapshot(
   await snapshots.write(snapshotFileName(snapshotRef), jpeg);
   return snapshotRef;
 }
+
+/** Null if the file is missing or damaged, as a flat battery can leave one that was just written. */
+export async function readIntactSnapshot(
+  snapshots: Folder,
+  crypto: Cryptography,
+  snapshotRef: string,
+): Promise<Bytes | null> {
+  const jpeg = await snapshots.read(snapshotFileName(snapshotRef));
+  return jpeg && (await snapshotRefOf(crypto, jpeg)) === snapshotRef ? jpeg : null;
+}

@@ -1,4 +1,8 @@
-import { snapshotFileName, snapshotRefOf } from "@/entities/snapshot/model/snapshotFiles";
+import {
+  readIntactSnapshot,
+  snapshotFileName,
+  snapshotRefOf,
+} from "@/entities/snapshot/model/snapshotFiles";
 import { downloadSnapshot, wasRefusedAs } from "@/shared/api";
 import { forLargeBody } from "../api/requests";
 import { dueDownloadOf } from "./queue";
@@ -18,13 +22,12 @@ export const downloads: SnapshotQueue = {
   },
 
   async transfer({ snapshots, crypto, http }, { id, snapshotRef }) {
-    const fileName = snapshotFileName(snapshotRef);
     // Another phone's edit can name a picture that only this one holds.
-    if (await snapshots.uriOf(fileName)) return "upload";
+    if (await readIntactSnapshot(snapshots, crypto, snapshotRef)) return "upload";
     try {
       const jpeg = await downloadSnapshot(id, forLargeBody(http));
       if ((await snapshotRefOf(crypto, jpeg)) !== snapshotRef) return "mismatch";
-      await snapshots.write(fileName, jpeg);
+      await snapshots.write(snapshotFileName(snapshotRef), jpeg);
       return "done";
     } catch (error) {
       if (wasRefusedAs("not_found", error)) return "later";

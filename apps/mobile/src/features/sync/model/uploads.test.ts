@@ -1,6 +1,7 @@
 import { expect, test, vi } from "vitest";
 import { saveMeasurement } from "@/entities/measurement/model/measurementEdits";
 import { measurementOf } from "../../../../../../dev/sampleMeasurements.ts";
+import { someJpeg } from "../../../../../../test/support/someJpeg.ts";
 import { twoPhones } from "../../../../../../test/support/syncingPhone.ts";
 import { serverRestores } from "./serverRestore";
 
@@ -84,6 +85,26 @@ test("a snapshot that the server will not take holds up no other", async () => {
   await phone.wait(2_000);
 
   expect(await account.download(older.id)).toMatchObject({ snapshotRef: older.snapshotRef });
+});
+
+test("a picture that was damaged on the phone does not stay pending for good", async () => {
+  const { phone, snapshotRef } = await failedUpload();
+  await phone.snapshots.write(`${snapshotRef}.jpg`, new Uint8Array());
+
+  await phone.syncNow();
+
+  expect(await phone.sync.countPending()).toBe(0);
+});
+
+test("a picture that was damaged on the phone is replaced by the server's copy", async () => {
+  const { phone } = await twoPhones();
+  const snapshotRef = await phone.takePicture("whole");
+  const id = await phone.save({ snapshotRef });
+  await phone.snapshots.write(`${snapshotRef}.jpg`, new Uint8Array());
+
+  await phone.edit(id, { notes: "Door 4" });
+
+  expect(await phone.snapshots.read(`${snapshotRef}.jpg`)).toEqual(someJpeg("whole"));
 });
 
 test("after a 409 the phone syncs, and drops an upload that its record no longer names", async () => {

@@ -1,4 +1,4 @@
-import { snapshotFileName } from "@/entities/snapshot/model/snapshotFiles";
+import { readIntactSnapshot } from "@/entities/snapshot/model/snapshotFiles";
 import { uploadSnapshot, wasRefusedAs } from "@/shared/api";
 import { forLargeBody, serverHasSnapshot } from "../api/requests";
 import { serverRestores } from "./serverRestore";
@@ -10,8 +10,8 @@ export const uploads: SnapshotQueue = {
 
   next: (context) => firstDueSnapshot(context, "upload"),
 
-  async transfer({ db, snapshots, http }, { id, snapshotRef }) {
-    const jpeg = await snapshots.read(snapshotFileName(snapshotRef));
+  async transfer({ db, snapshots, crypto, http }, { id, snapshotRef }) {
+    const jpeg = await readIntactSnapshot(snapshots, crypto, snapshotRef);
     if (!jpeg) return "download";
 
     const restoresBefore = await serverRestores.read(db);
