@@ -69,6 +69,16 @@ test("the pending banner gives a refused record's reason", async () => {
   expect(await screen.findByText(/^The class does not follow/)).toBeOnTheScreen();
 });
 
+test("the pending banner gives a refused snapshot's reason", async () => {
+  const snapshotRef = hash("sha256", someJpeg());
+  await phone.files.documents(`snapshots-${account.id}`).write(`${snapshotRef}.jpg`, someJpeg());
+  server.refuse("PUT /media", { message: "The disk is full." });
+
+  await start([{ ...PALLET, snapshotRef }]);
+
+  expect(await screen.findByText("The disk is full.")).toBeOnTheScreen();
+});
+
 test("returning to the app brings what other phones have saved", async () => {
   await start();
   await screen.findByText("No measurements yet");

@@ -1,5 +1,10 @@
 import { setImmediate as untilAllWait } from "node:timers/promises";
 import { AxiosError } from "axios";
+import { Refusal } from "../fake-server/refusal.ts";
+
+/** Of the dropped messages, those that the phone sees as a server error rather than as silence. */
+const SERVER_ERROR_PERCENT = 25;
+const SERVER_ERROR = new Refusal("internal", "Something went wrong on the server.");
 
 /** Holds every request and every answer in flight until the simulation delivers or drops it. */
 export function simulatedNetwork(api, dice) {
@@ -23,9 +28,10 @@ export function simulatedNetwork(api, dice) {
   async function adapter(config) {
     const { status, json, jpeg, etag } = await new Promise((resolve, reject) => {
       const fail = () => reject(new AxiosError("Network Error", AxiosError.ERR_NETWORK, config));
+      const drop = () => (dice.percent(SERVER_ERROR_PERCENT) ? resolve(SERVER_ERROR) : fail());
       config.signal?.addEventListener("abort", fail);
       exchange(config)
-        .then(resolve, fail)
+        .then(resolve, drop)
         .finally(() => config.signal?.removeEventListener("abort", fail));
     });
     const text = config.method === "head" ? "" : (JSON.stringify(json) ?? "");

@@ -7,7 +7,7 @@ export type SyncState = "pending" | "synced" | "error";
 /** A measurement as this phone holds it. Its user is the one whose database it is in. */
 export interface StoredMeasurement extends Measurement {
   syncState: SyncState;
-  /** Why the last try to send it failed. */
+  /** The server's reason for refusing it, or its snapshot, at the last try. */
   syncError: string | null;
 }
 

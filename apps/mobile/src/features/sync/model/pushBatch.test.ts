@@ -125,6 +125,16 @@ test("a write that fails on the server moves to error", async () => {
   });
 });
 
+test("a server that fails a push is spared the rest of the backlog until the backoff is over", async () => {
+  const { phone, server } = await twoPhones();
+  server.refuse(PUSH);
+
+  await phone.saveAll(sampleMeasurements(700));
+  await phone.wait(1_999);
+
+  expect(pushesTo(server)).toBe(1);
+});
+
 test("Sync now does not wait for a record's backoff", async () => {
   const { phone, server } = await twoPhones();
   const recover = server.refuse(PUSH);

@@ -4,51 +4,48 @@ import {
   type MeasurementRow,
 } from "@/entities/measurement/model/measurementRow";
 import { isPurged } from "@/entities/measurement/model/purgedMeasurement";
-import {
-  failureOf,
-  pushRecords,
-  type Http,
-  type PushRecordsBodyItem,
-  type PushResult,
-} from "@/shared/api";
+import { failureOf, pushRecords, type PushRecordsBodyItem, type PushResult } from "@/shared/api";
 import type { Transaction } from "@/shared/storage";
 import { forLargeBody } from "../api/requests";
 import { dueRows, postpone, type QueueEntry } from "./queue";
 import type { SyncContext } from "./syncContext";
 
 const BATCH = { step: "push", columns: ROW_COLUMNS, limit: 500 } as const;
+/** Up to this many records get through a weak signal within the usual time-out. */
 const SMALL_BATCH_SIZE = 50;
 
-type QueuedRow = MeasurementRow & QueueEntry;
-
 /** Sends one batch of the records that are due, and resolves to whether more may be waiting. */
-export async function pushBatch({ db, http, clock }: SyncContext): Promise<boolean> {
+export async function pushBatch(context: SyncContext): Promise<boolean> {
+  const { db, http, clock } = context;
   const rows = await dueRows<MeasurementRow>(db, BATCH, clock.nowMs());
   if (rows.length === 0) return false;
 
-  const results = await send(rows, http);
-  await db.write(["measurements"], async (tx) => {
-    const accepted: QueuedRow[] = [];
-    for (const [index, row] of rows.entries()) {
-      const result = results[index];
-      if (result?.status === "ok") accepted.push(row);
-      else await markFailed(tx, row, result?.reason ?? null, clock.nowMs());
+  const carrier = rows.length > SMALL_BATCH_SIZE ? forLargeBody(http) : http;
+  try {
+    const { results } = await pushRecords(rows.map(toRecord), carrier);
+    await storeResults(context, rows, results);
+  } catch (error) {
+    // A push that fails on the server counts as refusing each record. Offline, they stay pending.
+    const { kind, message: reason } = failureOf(error);
+    if (kind === "refused") {
+      const refusals = rows.map(({ id }): PushResult => ({ id, status: "refused", reason }));
+      await storeResults(context, rows, refusals);
     }
-    await markSynced(tx, accepted);
-  });
+    throw error;
+  }
   return rows.length === BATCH.limit;
 }
 
-/** A push that fails on the server counts as refusing each record. Offline, it throws. */
-async function send(rows: QueuedRow[], http: Http): Promise<PushResult[]> {
-  const carrier = rows.length > SMALL_BATCH_SIZE ? forLargeBody(http) : http;
-  try {
-    return (await pushRecords(rows.map(toRecord), carrier)).results;
-  } catch (error) {
-    const { kind, message } = failureOf(error);
-    if (kind !== "refused") throw error;
-    return rows.map(({ id }) => ({ id, status: "refused", reason: message }));
-  }
+function storeResults({ db, clock }: SyncContext, sent: QueueEntry[], results: PushResult[]) {
+  return db.write(["measurements"], async (tx) => {
+    const accepted: QueueEntry[] = [];
+    for (const [index, entry] of sent.entries()) {
+      const result = results[index];
+      if (result?.status === "ok") accepted.push(entry);
+      else await markFailed(tx, entry, result?.reason ?? null, clock.nowMs());
+    }
+    await markSynced(tx, accepted);
+  });
 }
 
 function toRecord(row: MeasurementRow): PushRecordsBodyItem {
@@ -68,9 +65,9 @@ async function markSynced(tx: Transaction, sent: QueueEntry[]): Promise<void> {
 }
 
 async function markFailed(tx: Transaction, sent: QueueEntry, reason: string | null, nowMs: number) {
-  await tx.run(
-    "UPDATE measurements SET syncState = 'error', syncError = ? WHERE id = ? AND updatedAt = ?",
-    [reason, sent.id, sent.updatedAt],
-  );
-  await postpone(tx, sent, nowMs);
+  await tx.run("UPDATE measurements SET syncState = 'error' WHERE id = ? AND updatedAt = ?", [
+    sent.id,
+    sent.updatedAt,
+  ]);
+  await postpone(tx, sent, reason, nowMs);
 }

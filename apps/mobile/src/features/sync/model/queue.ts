@@ -37,11 +37,17 @@ export async function dueDownloadOf(db: Reader, snapshotRef: string, nowMs: numb
 }
 
 /** Sets one row aside for its own backoff, unless it was edited meanwhile. */
-export async function postpone(tx: Transaction, entry: QueueEntry, nowMs: number): Promise<void> {
+export async function postpone(
+  tx: Transaction,
+  entry: QueueEntry,
+  reason: string | null,
+  nowMs: number,
+): Promise<void> {
   const failures = entry.failures + 1;
   await tx.run(
-    "UPDATE measurements SET failures = ?, retryAtMs = ? WHERE id = ? AND updatedAt = ?",
-    [failures, nowMs + backoffMs(failures), entry.id, entry.updatedAt],
+    `UPDATE measurements SET syncError = ?, failures = ?, retryAtMs = ?
+     WHERE id = ? AND updatedAt = ?`,
+    [reason, failures, nowMs + backoffMs(failures), entry.id, entry.updatedAt],
   );
 }
 

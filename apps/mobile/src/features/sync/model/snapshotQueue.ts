@@ -1,3 +1,4 @@
+import { failureOf } from "@/shared/api";
 import type { Topic } from "@/shared/storage";
 import { dueRows, postpone, type QueueEntry } from "./queue";
 import type { SyncContext } from "./syncContext";
@@ -8,7 +9,10 @@ interface QueuedSnapshot extends QueueEntry {
 
 type Direction = "upload" | "download";
 
-/** A direction hands the row to the other queue. "mismatch": the server's record names another. */
+/**
+ * "later": try again after a backoff. "mismatch": the same, but the server's record names another
+ * picture, so records must sync first. A direction hands the row over to that queue.
+ */
 type Outcome = "done" | "later" | "mismatch" | Direction;
 
 export interface SnapshotQueue {
@@ -37,26 +41,32 @@ export async function workThrough(
       onOutcome(outcome);
     } catch (error) {
       // To the back of the queue, so that the next round starts with another.
-      await settle(context, queued, queue.step, "later");
+      const { kind, message } = failureOf(error);
+      await retryLater(context, queued, kind === "refused" ? message : null);
       throw error;
     }
   }
 }
 
+function retryLater({ db, clock }: SyncContext, queued: QueuedSnapshot, refusal: string | null) {
+  // Only a refusal changes what the screens show.
+  const topics: Topic[] = refusal === null ? [] : ["measurements"];
+  return db.write(topics, (tx) => postpone(tx, queued, refusal, clock.nowMs()));
+}
+
 async function settle(
-  { db, clock }: SyncContext,
+  context: SyncContext,
   queued: QueuedSnapshot,
   step: Direction,
   outcome: Outcome,
 ): Promise<void> {
-  if (outcome === "later" || outcome === "mismatch") {
-    return db.write([], (tx) => postpone(tx, queued, clock.nowMs()));
-  }
+  if (outcome === "later" || outcome === "mismatch") return retryLater(context, queued, null);
+
   // A finished download brings a picture. Every other change moves the pending count.
   const topic: Topic = step === "download" && outcome === "done" ? "snapshots" : "measurements";
-  await db.write([topic], (tx) =>
+  await context.db.write([topic], (tx) =>
     tx.run(
-      `UPDATE measurements SET snapshotTransfer = ?, failures = 0, retryAtMs = 0
+      `UPDATE measurements SET snapshotTransfer = ?, syncError = NULL, failures = 0, retryAtMs = 0
        WHERE id = ? AND updatedAt = ? AND snapshotRef = ? AND syncStep = ?`,
       [outcome === "done" ? null : outcome, queued.id, queued.updatedAt, queued.snapshotRef, step],
     ),

@@ -1,10 +1,11 @@
 import { useStoredQuery, type Reader } from "@/shared/storage";
 import { useSyncFailure } from "./useSync";
 
-/** The reason that the server gave for one of the records that it did not take. */
+/** The reason that the server gave for a record or a snapshot that it did not take. */
 async function readRefusal(db: Reader): Promise<string | null> {
-  const [refused] = await db.all<{ syncError: string | null }>(
-    "SELECT syncError FROM measurements WHERE syncStep = 'push' ORDER BY retryAtMs DESC LIMIT 1",
+  const [refused] = await db.all<{ syncError: string }>(
+    `SELECT syncError FROM measurements
+     WHERE syncStep IN ('push', 'upload') AND retryAtMs > 0 AND syncError IS NOT NULL LIMIT 1`,
   );
   return refused?.syncError ?? null;
 }
@@ -17,7 +18,8 @@ export function useSyncProblem(): { isOffline: boolean; message: string } | null
   if (failure?.kind === "unreachable") {
     return { isOffline: true, message: "No connection. Sync resumes by itself." };
   }
-  if (failure && failure.kind !== "signedOut")
+  if (failure && failure.kind !== "signedOut") {
     return { isOffline: false, message: failure.message };
+  }
   return refusal ? { isOffline: false, message: refusal } : null;
 }

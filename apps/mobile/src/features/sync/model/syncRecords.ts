@@ -1,3 +1,4 @@
+import { failureOf } from "@/shared/api";
 import { pullPage } from "./pullPage";
 import { pullProgress } from "./pullProgress";
 import { pushBatch } from "./pushBatch";
@@ -12,10 +13,19 @@ export async function syncRecords(context: SyncContext): Promise<void> {
 
   let hasMore = true;
   while (hasMore) {
-    const hasMoreToPush = await pushBatch(context);
+    const hasMoreToPush = await pushBatch(context).catch(async (error: unknown) => {
+      // A server that cannot write, as with a full disk, can often still be read.
+      if (failureOf(error).kind === "refused") await pullToTheEnd(context);
+      throw error;
+    });
     // A push that lost a conflict is answered "ok", and this pull brings the winner.
     const page = await pullPage(context);
     await syncDefaults(context, page.defaults);
     hasMore = hasMoreToPush || page.hasMore || page.epochChanged;
   }
+}
+
+async function pullToTheEnd(context: SyncContext): Promise<void> {
+  let page = await pullPage(context);
+  while (page.hasMore) page = await pullPage(context);
 }
