@@ -1,7 +1,7 @@
 import { readdirSync } from "node:fs";
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
-import typescript from "typescript-eslint";
+import { configs as typescript } from "typescript-eslint";
 
 const APP = "apps/mobile/src";
 const TESTS = ["**/*.test.{ts,tsx}", "test/**", "apps/*/test/**"];
@@ -54,7 +54,7 @@ export default defineConfig(
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
     },
     rules: {
-      ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
+      ...Object.assign({}, ...typescript.recommended.map((config) => config.rules)),
       "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "@typescript-eslint/await-thenable": "error",
       "@typescript-eslint/no-floating-promises": "error",

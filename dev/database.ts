@@ -1,6 +1,6 @@
 import { Client, DatabaseError, escapeIdentifier } from "pg";
 
-export const DATABASE_URL =
+const DATABASE_URL =
   process.env.DATABASE_URL || "postgres://postgres:postgres@127.0.0.1:5432/cubeslip_dev";
 
 const CONNECT_TIMEOUT_MS = 10_000;

@@ -1,11 +1,7 @@
-import { randomBytes } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import { useEffect, useImperativeHandle } from "react";
 import { View } from "react-native";
-
-/** Bytes that start and end as a JPEG does, and differ from call to call. */
-export function someJpeg() {
-  return new Uint8Array([0xff, 0xd8, 0xff, 0xe0, ...randomBytes(64), 0xff, 0xd9]);
-}
+import { someJpeg } from "../support/someJpeg.ts";
 
 /**
  * A camera that a test steers through its fields. To show it a barcode:
@@ -26,7 +22,7 @@ export function testCamera() {
   async function takePicture(onExposed) {
     await camera.duringCapture();
     onExposed?.();
-    const jpeg = someJpeg();
+    const jpeg = someJpeg(randomUUID());
     return {
       ...camera.picture,
       uri: "file:///still.jpg",

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import { configureGlobal } from "fast-check";
 
 // Every run tries the same cases, so a failure can always be repeated.
-fc.configureGlobal({ seed: 20250719 });
+configureGlobal({ seed: 20250719 });

@@ -8,7 +8,7 @@ type Paint = { hue: number; saturation: number; lightness: number };
 /** Draws itself as SVG. A list of shapes is painted in order, so the far ones come first. */
 export type Shape = (view: BoxView) => string;
 
-export function polygon(fill: string, corners: Point[], edge = "#0003"): Shape {
+function polygon(fill: string, corners: Point[], edge = "#0003"): Shape {
   return (view) => {
     const pixels = corners.map(([x, y, z]) => view.project({ x, y, z }));
     const points = pixels.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(" ");
