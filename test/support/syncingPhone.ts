@@ -54,7 +54,7 @@ async function syncingPhone(server, startMs) {
     ) {
       const { act } = interruption;
       interruption = null;
-      if ((await act()) === "lose") throw dropped;
+      if ((await act(request)) === "lose") throw dropped;
     }
     return answer;
   }
@@ -76,7 +76,7 @@ async function syncingPhone(server, startMs) {
     isOffline: false,
     /** Each SQL statement so far, with its parameters. */
     statements,
-    /** Calls `act` once, while the next answer from a route is on its way. It can return "lose". */
+    /** Calls `act` with a route's next request, while its answer is on its way. It can return "lose". */
     duringNext: (route, act) => void (interruption = { route, act }),
 
     find: (id) => findMeasurement(db, id),

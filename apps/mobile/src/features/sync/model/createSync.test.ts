@@ -55,7 +55,7 @@ test("a failure is reported until a sync succeeds", async () => {
 test("stopping cancels a push under way and leaves its record pending", async () => {
   const { phone, server } = await twoPhones();
   const pallet = measurementOf();
-  server.hold("POST /sync/push");
+  server.delay("POST /sync/push", 600_000);
   await saveMeasurement(phone.db, pallet, phone.clock.nowMs());
   await vi.waitUntil(() => server.requests.includes("POST /sync/push"), 30_000);
 

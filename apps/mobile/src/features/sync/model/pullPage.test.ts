@@ -1,5 +1,5 @@
 import { bundledClassTable } from "@cubeslip/freight";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { readClassTables } from "@/entities/class-table/model/classTables";
 import { sampleMeasurements } from "../../../../../../dev/sampleMeasurements.ts";
 import { twoPhones } from "../../../../../../test/support/syncingPhone.ts";
@@ -51,6 +51,16 @@ test("a restore that was cut resumes after a restart without fetching a page twi
   await phone.reconnect();
 
   expect([(await idsOn(phone)).length, server.requests]).toEqual([5, [PULL, PULL, PULL]]);
+});
+
+test("a restore's page is given two minutes, so that it gets through a weak signal", async () => {
+  const { phone } = await twoPhones();
+  const onPull = vi.fn();
+  phone.duringNext(PULL, onPull);
+
+  await phone.syncNow();
+
+  expect(onPull).toHaveBeenCalledWith(expect.objectContaining({ timeout: 120_000 }));
 });
 
 test("a page that cannot be stored is pulled again", async () => {

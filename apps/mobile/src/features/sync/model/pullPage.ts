@@ -3,6 +3,7 @@ import { putMeasurements } from "@/entities/measurement/model/measurementRow";
 import { purged } from "@/entities/measurement/model/purgedMeasurement";
 import { pullRecords, type PullAnswer } from "@/shared/api";
 import type { Topic } from "@/shared/storage";
+import { forLargeBody } from "../api/requests";
 import { pullProgress, type PullProgress } from "./pullProgress";
 import { queueEverything } from "./serverRestore";
 import type { SyncContext } from "./syncContext";
@@ -11,9 +12,10 @@ import type { SyncContext } from "./syncContext";
 export async function pullPage({ db, http, clock }: SyncContext): Promise<PullAnswer> {
   const progress = await pullProgress.read(db);
   const { byVersion } = await readClassTables(db);
+  const expectsFullPage = progress.cursor === null || progress.remaining > 0;
   const page = await pullRecords(
     { since: progress.cursor ?? undefined, classTables: [...byVersion.keys()].join() },
-    http,
+    expectsFullPage ? forLargeBody(http) : http,
   );
 
   // Tables first, so that no stored record ever names one that the phone lacks.

@@ -29,7 +29,7 @@ function RestoreNotice() {
         tone="warning"
         icon="cloud-download-outline"
         title={remaining > 0 ? `Restore paused at ${soFar}` : "Restore paused"}
-        message="Earlier records will follow."
+        message={failure.message}
         action={{ label: "Resume", onPress: syncNow }}
       />
     );
