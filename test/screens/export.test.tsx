@@ -78,6 +78,15 @@ test("History's search can be cleared before exporting", async () => {
   expect(await screen.findByText("3 rows")).toBeOnTheScreen();
 });
 
+test("Export warns that rows may be missing while the first restore is paused", async () => {
+  await openHistory();
+  await screen.findByText(/^Restore paused/);
+
+  await press("Export");
+
+  expect(await screen.findByText("Restore not finished")).toBeOnTheScreen();
+});
+
 test("a finished export is listed", async () => {
   await openExport();
   await press("100");

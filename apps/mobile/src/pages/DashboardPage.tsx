@@ -6,6 +6,7 @@ import { TrendCards } from "@/features/dashboard/ui/TrendCards";
 import { useStartMeasurement } from "@/features/start-measurement/model/useStartMeasurement";
 import { useIsRestoring } from "@/features/sync/model/useSync";
 import { Button, EmptyState, Loaded, Segments } from "@/shared/ui";
+import { RestoreWarning } from "@/widgets/restore-warning/RestoreWarning";
 import { ScreenFrame } from "@/widgets/screen-frame";
 
 const PERIOD_DAYS = [7, 30, 90] as const;
@@ -22,6 +23,7 @@ export function DashboardPage() {
         onChange={setDayCount}
         labelOf={(days) => `${days} days`}
       />
+      <RestoreWarning />
       <Loaded query={query}>
         {(trends) =>
           trends.totals.count > 0 ? (

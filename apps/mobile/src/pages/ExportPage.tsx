@@ -10,11 +10,11 @@ import { useFileSharing } from "@/features/share-files/model/useFileSharing";
 import { FileParts } from "@/features/share-files/ui/FileParts";
 import { FileProgress } from "@/features/share-files/ui/FileProgress";
 import { SharingFailure } from "@/features/share-files/ui/SharingFailure";
-import { useIsRestoring } from "@/features/sync/model/useSync";
 import { useDevice } from "@/shared/device";
 import { chosenRange, type DayChoice } from "@/shared/lib/dayChoice";
 import { useToday } from "@/shared/lib/useToday";
 import { Banner, Button, Card } from "@/shared/ui";
+import { RestoreWarning } from "@/widgets/restore-warning/RestoreWarning";
 import { ScreenFrame } from "@/widgets/screen-frame";
 
 export function ExportPage() {
@@ -24,7 +24,6 @@ export function ExportPage() {
   const [days, setDays] = useState<DayChoice>(fromHistory.range ?? "all");
   const [classes, setClasses] = useState(fromHistory.classes);
   const filter = { search, classes, range: chosenRange(days, useToday()) };
-  const isRestoring = useIsRestoring();
   const { state, shareFiles, cancel, finish } = useFileSharing();
 
   if (state.stage === "several") {
@@ -54,13 +53,7 @@ export function ExportPage() {
     );
   return (
     <ScreenFrame title="Export" actionBar={actionBar}>
-      {isRestoring && (
-        <Banner
-          tone="warning"
-          title="Restore not finished"
-          message="Measurements from your other phones may be missing."
-        />
-      )}
+      <RestoreWarning />
       {search !== "" && (
         <Banner
           tone="info"
@@ -72,7 +65,7 @@ export function ExportPage() {
       <Card title="Date range">
         <DayRangeChooser value={days} onChange={setDays} />
       </Card>
-      <Card title="Class">
+      <Card title="Freight class">
         <ClassChooser value={classes} onChange={setClasses} />
       </Card>
       <RecentExports />

@@ -4,6 +4,7 @@ import { useShipment } from "@/entities/shipment/model/readShipment";
 import { ShipmentList } from "@/entities/shipment/ui/ShipmentList";
 import { SurchargeNotes } from "@/features/surcharge-notes/ui/SurchargeNotes";
 import { Loaded } from "@/shared/ui";
+import { RestoreWarning } from "@/widgets/restore-warning/RestoreWarning";
 import { ScreenFrame } from "@/widgets/screen-frame";
 import { ShareButton } from "@/widgets/share-panel/ShareButton";
 
@@ -21,6 +22,7 @@ export function ShipmentPage() {
         {(shipment) =>
           shipment ? (
             <ShipmentList shipment={shipment}>
+              <RestoreWarning />
               <SurchargeNotes loads={shipment.units} />
             </ShipmentList>
           ) : (
