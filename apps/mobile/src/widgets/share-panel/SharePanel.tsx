@@ -22,11 +22,14 @@ interface Props {
   onClose: () => void;
 }
 
-/** Offers each form that a measurement or a shipment can be shared in. */
+/**
+ * Offers each form that a measurement or a shipment can be shared in. Only the person closes it:
+ * iOS can report a share as over while its sheet is still up, and a panel removed from under that
+ * sheet stays on screen and blocks every touch.
+ */
 export function SharePanel({ subject, onClose }: Props) {
   const { sharing } = useDevice();
-  // It closes only after the share sheet, which iOS cannot open from a panel that is closing.
-  const { state, shareFiles, shareText, cancel } = useFileSharing(onClose);
+  const { state, shareFiles, shareText, cancel } = useFileSharing();
   const isShipment = "units" in subject;
   const units = isShipment ? subject.units : [subject];
   const nameWords = isShipment

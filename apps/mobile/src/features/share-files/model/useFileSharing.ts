@@ -14,7 +14,7 @@ export type SharingState =
   | { stage: "several"; files: ExportedFile[] };
 
 /** Makes files and hands them to the share sheet. Leaving the screen cancels. */
-export function useFileSharing(onShareSheetClosed?: () => void) {
+export function useFileSharing() {
   const storage = useUserStorage();
   const { sharing } = useDevice();
   const [state, setState] = useState<SharingState>({ stage: "idle" });
@@ -34,11 +34,10 @@ export function useFileSharing(onShareSheetClosed?: () => void) {
     setState({ stage: "sharing" });
     try {
       await share();
+      return { stage: "idle" };
     } catch {
       return { stage: "notShared" };
     }
-    onShareSheetClosed?.();
-    return { stage: "idle" };
   }
 
   async function makeAndShare(make: FileMaker, signal: AbortSignal): Promise<SharingState> {
