@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { measurementOf } from "../../dev/sampleMeasurements.ts";
 import { startFakeServer } from "../fake-server/fakeServer.ts";
 import { fill, press, startSignedIn } from "../phone/runApp.tsx";
@@ -46,6 +46,22 @@ describe("Measurement Detail", () => {
     expect(screen.getByText("If rated 96 in high: class 175")).toBeOnTheScreen();
   });
 
+  test("doubt about the class comes straight after the class, ahead of the details", async () => {
+    await openDetail([pallet({ weightLbPerPiece: 430 })]);
+
+    const [first] = screen.getAllByText(/^This could be class 125$|^Details$/);
+
+    expect(first).toHaveTextContent("This could be class 125");
+  });
+
+  test("the class stops growing at double size, while plain text follows the phone", async () => {
+    await openDetail([pallet({ weightLbPerPiece: 560, notes: "Do not stack" })]);
+
+    const scaleLimitOf = (text) => screen.getByText(text).props.maxFontSizeMultiplier;
+
+    expect(["92.5", "Do not stack"].map(scaleLimitOf)).toEqual([2, undefined]);
+  });
+
   test("an edit shows on coming back", async () => {
     await openDetail([pallet()]);
 
@@ -73,6 +89,17 @@ describe("Measurement Detail", () => {
     await press(/^Spreadsheet/);
 
     expect(shownRows(await sharedFile(phone))).toMatchObject([{ "Total weight (lb)": "380" }]);
+  });
+
+  test("the Share panel stays open after a share, ready for the slip", async () => {
+    const { phone } = await openDetail([pallet()]);
+    await press("Share");
+    await press(/^Spreadsheet/);
+    await sharedFile(phone);
+
+    await press(/^Measurement slip/);
+
+    await waitFor(() => expect(phone.sharing.shareFile).toHaveBeenCalledTimes(2));
   });
 });
 
@@ -125,6 +152,12 @@ describe("a shipment", () => {
     await openShipment([pallet(light), pallet(light)]);
 
     expect(await screen.findByText("Cubic capacity")).toBeOnTheScreen();
+  });
+
+  test("warns that units may be missing before the first restore", async () => {
+    await openShipment();
+
+    expect(await screen.findByText("Restore not finished")).toBeOnTheScreen();
   });
 
   test("pools its density anew when a unit is deleted", async () => {

@@ -9,10 +9,11 @@ import { NonStackableNote } from "@/entities/receipt/ui/NonStackableNote";
 import { ReceiptDetails } from "@/entities/receipt/ui/ReceiptDetails";
 import { ReceiptHead } from "@/entities/receipt/ui/ReceiptHead";
 import { ShipmentLink } from "@/entities/shipment/ui/ShipmentLink";
+import { DoubtWarning } from "@/features/class-break/ui/DoubtWarning";
 import { useDeleteMeasurement } from "@/features/delete-measurement/model/useDeleteMeasurement";
 import { useStartMeasurement } from "@/features/start-measurement/model/useStartMeasurement";
 import { Button, IconButton, Loaded } from "@/shared/ui";
-import { RatingAdvice } from "@/widgets/rating-advice/RatingAdvice";
+import { CostAdvice } from "@/widgets/cost-advice/CostAdvice";
 import { ScreenFrame } from "@/widgets/screen-frame";
 import { ShareButton } from "@/widgets/share-panel/ShareButton";
 
@@ -52,7 +53,7 @@ export function MeasurementPage() {
           ) : (
             <NoLongerHere
               subject="measurement"
-              reason="It may have been deleted on another device."
+              reason="It was deleted, on this phone or another."
             />
           )
         }
@@ -65,9 +66,10 @@ function WholeReceipt({ measurement, table }: Receipt) {
   return (
     <>
       <ReceiptHead measurement={measurement} />
+      <DoubtWarning measurement={measurement} table={table} />
       <ShipmentLink measurementId={measurement.id} />
       <ReceiptDetails measurement={measurement} />
-      <RatingAdvice measurement={measurement} table={table} />
+      <CostAdvice measurement={measurement} table={table} />
       <NonStackableNote measurement={measurement} table={table} />
       <CalculationCard measurement={measurement} table={table} />
     </>

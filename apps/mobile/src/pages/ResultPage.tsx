@@ -14,7 +14,7 @@ import { SaveBar } from "@/features/edit-measurement/ui/SaveBar";
 import { BarcodeButton } from "@/features/read-barcode/ui/BarcodeButton";
 import { PhotoSheet } from "@/features/take-photo/ui/PhotoSheet";
 import { IconButton, Loaded } from "@/shared/ui";
-import { CostAdvice } from "@/widgets/rating-advice/RatingAdvice";
+import { CostAdvice } from "@/widgets/cost-advice/CostAdvice";
 import { ScreenFrame } from "@/widgets/screen-frame";
 
 export function ResultPage() {

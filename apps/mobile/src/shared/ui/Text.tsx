@@ -8,6 +8,9 @@ import {
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 import { useColors } from "@/shared/theme";
 
+/** iOS can more than triple text. Past double, a heading or a class would break mid-word. */
+const MOST_LARGE_TYPE_SCALE = 2;
+
 interface Props extends TextProps {
   variant?: TypeStep;
   color?: ColorName;
@@ -24,8 +27,10 @@ export function Text({
   ...rest
 }: Props) {
   const colors = useColors();
+  const isLargeType = typeScale[variant].fontSize > typeScale.body.fontSize;
   return (
     <NativeText
+      maxFontSizeMultiplier={isLargeType ? MOST_LARGE_TYPE_SCALE : undefined}
       {...rest}
       style={[
         steps[variant],

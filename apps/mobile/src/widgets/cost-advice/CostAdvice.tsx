@@ -1,6 +1,5 @@
 import type { ClassTable, Load, Measurement } from "@cubeslip/freight";
 import { ClassBreak } from "@/features/class-break/ui/ClassBreak";
-import { DoubtWarning } from "@/features/class-break/ui/DoubtWarning";
 import { ParcelWeight } from "@/features/parcel-weight/ui/ParcelWeight";
 import { SurchargeNotes } from "@/features/surcharge-notes/ui/SurchargeNotes";
 
@@ -11,16 +10,6 @@ interface Props {
 }
 
 /** What a shipper should know beside the class. None of it changes the class. */
-export function RatingAdvice(props: Props) {
-  return (
-    <>
-      <DoubtWarning {...props} />
-      <CostAdvice {...props} />
-    </>
-  );
-}
-
-/** All of that but the doubt, which the form shows beside its sizes. */
 export function CostAdvice({ measurement, table }: Props) {
   return (
     <>
