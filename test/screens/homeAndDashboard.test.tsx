@@ -100,6 +100,24 @@ describe("the Dashboard", () => {
     expect(screen.getByText("Jun 4: 106.67 cu ft")).toBeVisible();
   });
 
+  test("puts a day at the same place in both daily charts", async () => {
+    await startSignedIn({ measurements: [measuredDaysAgo(0, "Huge", { pieces: 999 })] });
+    await openTab("Dashboard");
+
+    await screen.findByLabelText(/^Cubic feet per day/);
+
+    const labels = screen.UNSAFE_getAllByProps({ text: "Jun 10" });
+    expect(new Set(labels.map(({ props }) => props.x)).size).toBe(1);
+  });
+
+  test("warns that its figures may be short before the first restore", async () => {
+    await startWithLoadsOf(0);
+
+    await openTab("Dashboard");
+
+    expect(await screen.findByText("Restore not finished")).toBeVisible();
+  });
+
   test("catches up with a delete that was made while it was covered", async () => {
     await startWithLoadsOf(0, 1);
     await openTab("Dashboard");

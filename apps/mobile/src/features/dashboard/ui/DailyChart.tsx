@@ -15,6 +15,8 @@ import { DayInspector } from "./DayInspector";
 import { useChartStyle } from "./useChartStyle";
 
 const WIDEST_DAY = "May 30";
+/** Both charts leave this much room, so that their days line up. */
+const WIDEST_FIGURE = "500k";
 const BAR_SHARE_OF_DAY = 0.7;
 const AREA_OPACITY = 0.14;
 
@@ -27,7 +29,7 @@ export function DailyChart({ days, figure }: { days: DayTotals[]; figure: DailyF
   const padding = {
     top: labels.fontSize,
     bottom: labels.fontSize + space.md,
-    left: Math.max(...yTicks.map(tickFigure).map(widthOf)) + space.md,
+    left: widthOf(WIDEST_FIGURE) + space.md,
     right: widthOf(WIDEST_DAY) / 2,
   };
   const plotWidth = width - padding.left - padding.right;
