@@ -1,7 +1,14 @@
-import { MARK_NAMES, TOP_MARKS, type MarkName, type Pixel } from "@cubeslip/scan-geometry";
-import { awaitedCorner, marksOf, openCorners, type GripName } from "./marking";
+import {
+  DECK_MARKS,
+  FLOOR_MARKS,
+  MARK_NAMES,
+  TOP_MARKS,
+  type MarkName,
+  type Pixel,
+} from "@cubeslip/scan-geometry";
+import { awaitedCorner, isOneOf, marksOf, openCorners, type GripName } from "./marking";
 import { pullableFaces, type Measured } from "./measureMarking";
-import { keptInPicture } from "./touch";
+import { keptInPicture, type Surface } from "./touch";
 
 /** Something on the still that a finger can take, at its place in the picture's pixels. */
 export interface Grip extends Pixel {
@@ -30,8 +37,23 @@ export function nextCorner(measured: Measured): MarkName | undefined {
   return cornerToPlace(measured) ?? offersOf(measured)[0]?.name;
 }
 
+/** Plain data only, since it is copied to the UI thread. */
+export function surfaceOf(held: Measured, pxPerPt: number): Surface {
+  const { widthPx, heightPx } = held.marking.still.picture;
+  const awaited = awaitedCorner(held.marking);
+  // A deck corner lies within a fingertip of the floor mark below it, which would take its touch.
+  const outOfReach = isOneOf(DECK_MARKS, awaited) ? FLOOR_MARKS : [];
+  return {
+    image: { widthPx, heightPx },
+    pxPerPt,
+    grips: gripsOf(held).filter(({ name }) => !isOneOf(outOfReach, name)),
+    awaitsCorner: awaited !== undefined,
+    takesNewMark: cornerToPlace(held) !== undefined,
+  };
+}
+
 function offersOf({ marking, fit }: Measured) {
-  if (!fit || awaitedCorner(marking)) return [];
+  if (!fit) return [];
   return openCorners(marking, TOP_MARKS).flatMap((name) => {
     const expected = fit.expectedMarks[name];
     return expected?.visible

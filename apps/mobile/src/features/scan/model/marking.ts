@@ -28,15 +28,26 @@ export interface Marking {
 const BOX_MARKS = [...FLOOR_MARKS, ...TOP_MARKS];
 const MARKS_FOR_A_BOX = 4;
 
+/** Only a mark at an end of the load shows how far that end overhangs: on the deck, or else on top. */
+const LOAD_ENDS = [
+  ["deckLeft", "topLeft"],
+  ["deckRight", "topRight"],
+] as const;
+
 /** How many corners of each group a fit cannot do without. */
-const FEWEST_OF: [readonly MarkName[], number][] = [
+const FEWEST_OF: (readonly [readonly MarkName[], number])[] = [
   [FLOOR_MARKS, 1],
   [BOX_MARKS, MARKS_FOR_A_BOX],
   [SHEET_MARKS, 3],
+  ...LOAD_ENDS.map((end) => [end, 1] as const),
 ];
 
 export function isFace(name: GripName): name is Face {
-  return FACES.some((face) => face === name);
+  return isOneOf(FACES, name);
+}
+
+export function isOneOf(group: readonly GripName[], name: GripName | undefined): boolean {
+  return name !== undefined && group.includes(name);
 }
 
 export function withStep(marking: Marking, name: GripName, at: Pixel | null): Marking {
@@ -78,14 +89,17 @@ export function awaitedCorner(marking: Marking): MarkName | undefined {
 
 /** Whether enough corners would be left without this one. */
 export function canSkip(marking: Marking, corner: MarkName): boolean {
-  if (!marking.isBox && FLOOR_MARKS.some((name) => name === corner)) return false;
+  if (!marking.isBox && isOneOf(FLOOR_MARKS, corner)) return false;
   const remains = (name: MarkName) => name !== corner && placeOf(marking, name) !== null;
   return FEWEST_OF.every(([group, fewest]) => group.filter(remains).length >= fewest);
 }
 
-function extraCorners({ choice, isBox, load }: Marking): readonly MarkName[] {
+function extraCorners(marking: Marking): readonly MarkName[] {
+  const { choice, isBox, load } = marking;
   if (choice.kind === "sheet") return SHEET_MARKS;
-  return choice.kind === "pallet" && isBox && load === "overhangs" ? DECK_MARKS : [];
+  if (choice.kind !== "pallet" || !isBox || load !== "overhangs") return [];
+  const hiddenAtDeck = LOAD_ENDS.filter(([deck]) => placeOf(marking, deck) === null);
+  return [...DECK_MARKS, ...hiddenAtDeck.map(([, top]) => top)];
 }
 
 /** Null for a skipped corner, undefined for one that has not come up. */

@@ -1,5 +1,4 @@
 import {
-  DECK_MARKS,
   FACES,
   fitScan,
   pullFace,
@@ -34,10 +33,7 @@ export interface Measured {
 /** The full fit, for when a finger lifts or a choice changes. */
 export function measureMarking(marking: Marking, phoneHeight: PhoneHeightScale): Measured {
   const scan = scanCaseOf(marking, phoneHeight);
-  const awaited = awaitedCorner(marking);
-  // Deck marks only sharpen a box that already stands.
-  const lacksMarks = awaited && !DECK_MARKS.some((name) => name === awaited);
-  if (!scan || lacksMarks) return { marking };
+  if (!scan || awaitedCorner(marking)) return { marking };
 
   const result = marking.isBox ? fitScan(scan) : startEnclosure(scan);
   if ("refused" in result) return { marking, refused: result.refused };

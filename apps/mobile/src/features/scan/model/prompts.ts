@@ -1,6 +1,11 @@
-import { CORNER_WORDS, type Face, type PhoneHeightScale } from "@cubeslip/scan-geometry";
+import {
+  CORNER_WORDS,
+  DECK_MARKS,
+  type Face,
+  type PhoneHeightScale,
+} from "@cubeslip/scan-geometry";
 import { nextCorner, type Grip } from "./grips";
-import { awaitedCorner, hasPulledTop, isFace, type Marking } from "./marking";
+import { awaitedCorner, hasPulledTop, isFace, isOneOf, type Marking } from "./marking";
 import type { Measured } from "./measureMarking";
 import type { ScaleChoice } from "./scaleChoice";
 
@@ -47,10 +52,12 @@ export function scaleHint(kind: ScaleChoice["kind"], phoneHeight: PhoneHeightSca
 }
 
 /** How to mark, for as long as there are no sizes. */
-export function markingHint({ choice, isBox, steps }: Marking): string {
+export function markingHint(marking: Marking): string {
+  const { choice, isBox, steps } = marking;
   if (choice.kind === "edge" && choice.lengthIn === null)
     return "Tap “Not set” and type the edge's length.";
   if (!isBox) return "Mark its pallet, or where a box would stand.";
+  if (isOneOf(DECK_MARKS, awaitedCorner(marking))) return "Mark the load's own bottom corners.";
   return steps.length < 2
     ? "Touch, slide onto the corner, and lift."
     : "Skip a corner that you cannot see.";

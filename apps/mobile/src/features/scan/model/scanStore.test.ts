@@ -1,9 +1,10 @@
-import { FLOOR_MARKS } from "@cubeslip/scan-geometry";
+import { DECK_MARKS, FLOOR_MARKS } from "@cubeslip/scan-geometry";
 import { lookAtBox } from "@cubeslip/scan-geometry/testing";
 import { describe, expect, test, vi } from "vitest";
-import { gripsOf, nextCorner } from "./grips";
+import { gripsOf, nextCorner, surfaceOf } from "./grips";
 import { canSkip, marksOf } from "./marking";
 import { createScan, readingOf } from "./scanStore";
+import { beginHold } from "./touch";
 
 const PALLET = { kind: "pallet", lengthIn: 48, widthIn: 40 };
 const VIEW = lookAtBox({ leftIn: 40, rightIn: 48, heightIn: 44 });
@@ -88,17 +89,54 @@ test("after Capture a touch changes nothing", () => {
   expect(scan.reading()).toBe(captured);
 });
 
-test("an overhanging load is measured by its deck corners", () => {
-  const scan = markedScan(FLOOR_MARKS);
-  const markAt = (x, y, z) => scan.place("newMark", VIEW.project({ x, y, z }));
-  markAt(-2, -2, 44);
+describe("a load that overhangs by 2 in all round", () => {
+  function overhangingScan() {
+    const scan = markedScan(FLOOR_MARKS);
+    const markAt = (x, y, z) => scan.place("newMark", VIEW.project({ x, y, z }));
+    markAt(-2, -2, 44);
+    scan.describeLoad({ load: "overhangs" });
+    return { ...scan, markAt };
+  }
 
-  scan.describeLoad({ load: "overhangs" });
-  markAt(-2, 42, 5.5);
-  markAt(-2, -2, 5.5);
-  markAt(50, -2, 5.5);
+  test("has no sizes until its ends are marked", () => {
+    expect(overhangingScan().reading()).toBeUndefined();
+  });
 
-  expect(Math.abs(scan.reading().lengthIn - 52)).toBeLessThan(1);
+  test("is measured by its deck corners", () => {
+    const scan = overhangingScan();
+
+    scan.markAt(-2, 42, 5.5);
+    scan.markAt(-2, -2, 5.5);
+    scan.markAt(50, -2, 5.5);
+
+    expect(Math.abs(scan.reading().lengthIn - 52)).toBeLessThan(1);
+  });
+
+  test("is measured by its top corners when the deck is hidden", () => {
+    const scan = overhangingScan();
+
+    DECK_MARKS.forEach(scan.skip);
+    scan.markAt(-2, 42, 44);
+    scan.markAt(50, -2, 44);
+
+    expect(Math.abs(scan.reading().lengthIn - 52)).toBeLessThan(1);
+  });
+
+  test("cannot have both corners of one end skipped", () => {
+    const scan = overhangingScan();
+
+    DECK_MARKS.forEach(scan.skip);
+
+    expect(canSkip(scan.held().marking, "topLeft")).toBe(false);
+  });
+
+  test("takes a touch just above a floor mark as a deck corner", () => {
+    const [x, y] = VIEW.marks.floorLeft;
+
+    const hold = beginHold({ x, y: y - 10 }, surfaceOf(overhangingScan().held(), 1));
+
+    expect(hold.taken).toBe("newMark");
+  });
 });
 
 test("a known edge gives no sizes until it has its length", () => {

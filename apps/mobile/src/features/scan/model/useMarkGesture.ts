@@ -3,11 +3,10 @@ import { Gesture, State } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { useDevice } from "@/shared/device";
-import { cornerToPlace, gripsOf } from "./grips";
-import { awaitedCorner } from "./marking";
+import { surfaceOf } from "./grips";
 import type { Measured } from "./measureMarking";
 import { newestPerFrame } from "./newestPerFrame";
-import { beginHold, moveHold, type Hold, type Surface } from "./touch";
+import { beginHold, moveHold, type Hold } from "./touch";
 import { useScan } from "./useScan";
 
 /**
@@ -56,26 +55,16 @@ export function useMarkGesture(held: Measured, pxPerPt: number) {
       })
       .onStart(follow)
       .onUpdate(follow)
-      .onFinalize(({ state }) => {
+      .onFinalize(({ state, numberOfPointers }) => {
         "worklet";
         // A plain tap never becomes a pan and ends as FAILED, but it places a mark all the same.
+        // On Android a pinch can end so too, and only its second finger tells the two apart.
+        const wasInterrupted = state === State.CANCELLED || numberOfPointers > 1;
         const last = hold.get();
-        if (last && isDown.get()) scheduleOnRN(onLift, last, state === State.CANCELLED);
+        if (last && isDown.get()) scheduleOnRN(onLift, last, wasInterrupted);
         isDown.set(false);
       });
   }, [held, pxPerPt, scan, system, refit, hold, isDown]);
 
   return { gesture, hold, isDown };
-}
-
-/** Plain data only, since it is copied to the UI thread. */
-function surfaceOf(held: Measured, pxPerPt: number): Surface {
-  const { widthPx, heightPx } = held.marking.still.picture;
-  return {
-    image: { widthPx, heightPx },
-    pxPerPt,
-    grips: gripsOf(held),
-    awaitsCorner: awaitedCorner(held.marking) !== undefined,
-    takesNewMark: cornerToPlace(held) !== undefined,
-  };
 }

@@ -1,9 +1,10 @@
 import { stroke } from "@cubeslip/design-tokens";
-import { SHEET_MARKS, type EdgeScale, type MarkName } from "@cubeslip/scan-geometry";
+import { DECK_MARKS, SHEET_MARKS, type EdgeScale, type MarkName } from "@cubeslip/scan-geometry";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Circle, G, Path, Svg } from "react-native-svg";
 import { useColors } from "@/shared/theme";
+import { isOneOf } from "../model/marking";
 
 /** A box seen from off its near corner, and a sheet on the floor, each on a grid of 48. */
 const PLACES: Record<MarkName, readonly [number, number]> = {
@@ -41,12 +42,12 @@ interface CornerProps {
 /** Which corners are marked, and which is next. */
 export function CornerDiagram({ marked, next, sizePt }: CornerProps) {
   const colors = useColors();
-  const isOfSheet = (name?: MarkName) => SHEET_MARKS.some((each) => each === name);
+  const isOfSheet = (name?: MarkName) => isOneOf(SHEET_MARKS, name);
   const dots = marked.filter((name) => isOfSheet(name) === isOfSheet(next));
   return (
     <Drawing sizePt={sizePt}>
       {isOfSheet(next) ? <Path d={SHEET} fill={colors.inset} /> : <BoxShape />}
-      {next?.startsWith("deck") && <Path d={DECK} />}
+      {isOneOf(DECK_MARKS, next) && <Path d={DECK} />}
       {dots.map((name) => (
         <Circle
           key={name}
