@@ -1,6 +1,7 @@
 import { lookAtBox } from "@cubeslip/scan-geometry/testing";
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
+import { State } from "react-native-gesture-handler";
 import { untilHome } from "../phone/form.ts";
 import { fill, press, startSignedIn } from "../phone/runApp.tsx";
 import {
@@ -13,6 +14,7 @@ import {
   onStill,
   openScan,
   PALLET_VIEW,
+  sendGesture,
   shownSizes,
   touch,
   worstError,
@@ -100,6 +102,37 @@ test("dragging a mark changes the size", async () => {
   await touch(PALLET_VIEW, PALLET_VIEW.marks.topNear, placeOf(PALLET_VIEW, 0, 0, 36));
 
   expect(shownSizes()[2]).toBeCloseTo(36, 0);
+});
+
+test("a pinch places no mark", async () => {
+  await startMarking(PALLET_VIEW, []);
+
+  await sendGesture([
+    { state: State.BEGAN, x: 100, y: 100 },
+    { state: State.FAILED, x: 100, y: 100, numberOfPointers: 2 },
+  ]);
+
+  expect(screen.getByRole("heading", { name: "Mark the left floor corner" })).toBeOnTheScreen();
+});
+
+test.each(["Back", "Manual entry"])(
+  "%s asks first, and Keep marking keeps the marks",
+  async (button) => {
+    const { phone } = await startMarking();
+    phone.dialogs.confirm.mockResolvedValue(false);
+
+    await press(button);
+
+    expect(screen.getByTestId("measured-box")).toBeOnTheScreen();
+  },
+);
+
+test("Capture asks no question", async () => {
+  const { phone } = await startMarking();
+
+  await capture();
+
+  expect(phone.dialogs.confirm).not.toHaveBeenCalled();
 });
 
 test("a screen reader can nudge a mark", async () => {

@@ -42,19 +42,21 @@ export function onStill(view, [x, y]) {
   return { x: x * ptPerPx, y: y * ptPerPx };
 }
 
+export async function sendGesture(events) {
+  // Gesture Handler takes up a render's callbacks one turn of the event loop later.
+  await act(() => setImmediate());
+  await act(async () => fireGestureHandler(getByGestureTestId("marking"), events));
+}
+
 /** One touch of the still: down at the first place, through the others, and up at the last. */
 export async function touch(view, ...places) {
   await screen.findByTestId("still");
-  // Gesture Handler takes up a render's callbacks one turn of the event loop later.
-  await act(() => setImmediate());
   const points = places.map((place) => onStill(view, place));
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId("marking"), [
-      { state: State.BEGAN, ...points[0] },
-      ...points.map((point) => ({ state: State.ACTIVE, ...point })),
-      { state: State.END, ...points.at(-1) },
-    ]),
-  );
+  await sendGesture([
+    { state: State.BEGAN, ...points[0] },
+    ...points.map((point) => ({ state: State.ACTIVE, ...point })),
+    { state: State.END, ...points.at(-1) },
+  ]);
 }
 
 export async function markCorners(view, names = FIRST_FOUR) {

@@ -3,6 +3,7 @@ import { useState } from "react";
 import type { Measured } from "@/features/scan/model/measureMarking";
 import { storedHabits } from "@/features/scan/model/scanHabits";
 import { useLiveCamera } from "@/features/scan/model/useLiveCamera";
+import { useMarksGuard } from "@/features/scan/model/useMarksGuard";
 import { useScanState } from "@/features/scan/model/useScan";
 import { LiveActions } from "@/features/scan/ui/LiveActions";
 import { LiveCard } from "@/features/scan/ui/LiveCard";
@@ -41,6 +42,7 @@ function CurrentStep({ isFirstScan }: { isFirstScan: boolean }) {
   const held = useScanState((state) => state.held);
   const { access, reportUnavailable } = useCameraAccess();
   const isFocused = useIsFocused();
+  useMarksGuard();
 
   if (held) return <MarkingStep held={held} />;
   if (access === "denied" || access === "unavailable") {
