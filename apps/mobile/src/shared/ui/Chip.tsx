@@ -33,7 +33,7 @@ export function Chip({ label, spokenLabel, selected, onPress, icon, fillsRow }: 
       ]}
     >
       {icon && <Icon name={icon} color={ink} size="smallIcon" />}
-      <Text variant="detail" weight="semibold" color={ink} style={styles.label}>
+      <Text variant="detail" weight="semibold" color={ink} centered style={styles.label}>
         {label}
       </Text>
     </Pressable>

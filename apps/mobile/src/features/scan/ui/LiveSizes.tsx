@@ -1,4 +1,4 @@
-import { space } from "@cubeslip/design-tokens";
+import { size, space } from "@cubeslip/design-tokens";
 import { formatLength, formatMargin, quantityFigure, SIDES, type Side } from "@cubeslip/freight";
 import type { Reading } from "@cubeslip/scan-geometry";
 import { StyleSheet, View } from "react-native";
@@ -48,5 +48,6 @@ function LiveSize({ side, reading }: { side: Side; reading?: Reading }) {
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: "row", gap: space.xs },
-  size: { flex: 1 },
+  // A long figure, such as 121.92, takes room from its neighbours.
+  size: { flexGrow: 1, flexShrink: 1, minWidth: size.largeTarget },
 });

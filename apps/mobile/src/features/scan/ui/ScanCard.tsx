@@ -28,6 +28,8 @@ export function ScanCard({ children }: { children: ReactNode }) {
       <View style={styles.rest}>
         <ScrollView
           persistentScrollbar
+          // The scale's sheet opens from in here, and its Done is tapped with the keyboard up.
+          keyboardShouldPersistTaps="handled"
           style={styles.scroller}
           contentContainerStyle={styles.content}
         >
