@@ -17,11 +17,13 @@ interface Props {
 }
 
 export function SizeFields({ form, focus }: Props) {
+  const { handlingUnit } = form.fields;
   return (
     <>
       <View style={[styles.row, styles.header]}>
+        {/* It names the handling unit, whose own field the keyboard hides. */}
         <Text role="heading" variant="heading">
-          Size of one piece
+          Size of one {handlingUnit === "other" ? "piece" : handlingUnit}
         </Text>
         <Segments
           label="Size unit"
