@@ -25,6 +25,15 @@ test("a half-typed fraction is an error only once its field is left", async () =
   expect(screen.getByRole("alert")).toHaveTextContent("Write a fraction like 48 1/2.");
 });
 
+test("a figure is selected when its field takes the focus, and never again while it is typed", async () => {
+  await startManualEntry(PALLET);
+  expect(field("Weight per piece")).toHaveProp("selectTextOnFocus", true);
+
+  fireEvent(field("Weight per piece"), "focus");
+
+  expect(field("Weight per piece")).toHaveProp("selectTextOnFocus", false);
+});
+
 test("a pallet on a class break keeps its class through ten switches of units", async () => {
   await startManualEntry({ Length: "48x40x24", "Weight per piece": "400" });
   const units = ["cm", "kg", "in", "lb"].map((name) => screen.getByRole("radio", { name }));
@@ -56,6 +65,14 @@ test("a carton also shows its dimensional and billable weight", async () => {
 
   expect(await screen.findByLabelText("Dimensional weight: 6 lb")).toBeVisible();
   expect(screen.getByLabelText("Billable weight: 8 lb")).toBeVisible();
+});
+
+test("the sizes' heading names the handling unit that will be saved", async () => {
+  await startManualEntry();
+
+  await press("Crate", "radio");
+
+  expect(screen.getByRole("heading", { name: "Size of one crate" })).toBeVisible();
 });
 
 test("freight of 8 ft gets the over-length note", async () => {

@@ -48,6 +48,8 @@ export function TextField(props: Props) {
           accessibilityHint={error ?? hint ?? unit}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
+          // Left on, Android selects all again when the field next moves, and a key wipes the text.
+          selectTextOnFocus={input.selectTextOnFocus && !focused}
           onFocus={(event) => {
             setFocused(true);
             input.onFocus?.(event);
