@@ -98,18 +98,31 @@ test.each([
   expect(await stored()).toHaveLength(1);
 });
 
-test("a failed save says so, and the same form can be saved again", async () => {
+async function failToSave() {
   const { stored, withStorage } = await startManualEntry(PALLET);
   const run = (sql) => withStorage(({ db }) => db.write([], (tx) => tx.run(sql)));
   await run(
     "CREATE TRIGGER diskFull BEFORE INSERT ON measurements BEGIN SELECT RAISE(FAIL, 'full'); END",
   );
-
   await press("Save");
-  expect(await screen.findByText("Not saved")).toBeVisible();
+  await screen.findByText("Not saved");
+  return { stored, freeStorage: () => run("DROP TRIGGER diskFull") };
+}
 
-  await run("DROP TRIGGER diskFull");
+test("a failed save still says so once the keyboard has closed", async () => {
+  await failToSave();
+
+  fireEvent(screen.getByLabelText("Height"), "blur");
+
+  expect(screen.getByText("Not saved")).toBeVisible();
+});
+
+test("after a failed save the same form can be saved again", async () => {
+  const { stored, freeStorage } = await failToSave();
+
+  await freeStorage();
   await press("Save");
+
   await untilHome();
   expect(await stored()).toMatchObject([{ weightLbPerPiece: 500 }]);
 });

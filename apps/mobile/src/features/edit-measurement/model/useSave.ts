@@ -2,7 +2,7 @@ import type { ClassTable, Measurement } from "@cubeslip/freight";
 import { router } from "expo-router";
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { draftKeeping, type Draft } from "@/entities/draft/model/draft";
+import { draftKeeping, type DraftFields } from "@/entities/draft/model/draft";
 import { useDraft, useDraftStore } from "@/entities/draft/model/useDraft";
 import { useDevice } from "@/shared/device";
 import { useDatabase } from "@/shared/storage";
@@ -12,8 +12,8 @@ export function useSave(table: ClassTable) {
   const db = useDatabase();
   const drafts = useDraftStore();
   const { crypto, system } = useDevice();
-  const [failure, setFailure] = useState<{ draft: Draft; reason: string }>();
-  const isAsItFailed = useDraft((state) => state.draft === failure?.draft);
+  const [failure, setFailure] = useState<{ fields: DraftFields; reason: string }>();
+  const isAsItFailed = useDraft((state) => state.draft.fields === failure?.fields);
 
   async function store(): Promise<Measurement | null> {
     const { draft, phase, setPhase } = drafts.getState();
@@ -29,7 +29,7 @@ export function useSave(table: ClassTable) {
     });
     if (!saved.ok) {
       setPhase("open");
-      setFailure({ draft, reason: saved.reason });
+      setFailure({ fields: draft.fields, reason: saved.reason });
       return null;
     }
     system.vibrate("success");
