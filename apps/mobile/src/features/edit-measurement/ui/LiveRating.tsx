@@ -8,6 +8,7 @@ import {
 } from "@cubeslip/freight";
 import type { ComponentProps } from "react";
 import { View } from "react-native";
+import { isLowConfidence } from "@/entities/measurement/model/isLowConfidence";
 import { CLASS_LABEL } from "@/entities/measurement/model/labels";
 import { stylesFor } from "@/shared/theme";
 import { Text } from "@/shared/ui";
@@ -25,7 +26,12 @@ export function LiveRating({ form, table }: { form: FormFields; table: ClassTabl
   const cubicFeet = cubicFeetIn(form.readings);
   const load = loadIn(form.readings);
   const rating = load && rateFreight(load, table);
-  const doubt = load && classDoubt(load, scanClaims(form.fields.scan).scan?.marginIn, table);
+  const claims = scanClaims(form.fields.scan);
+  const doubt = load && classDoubt(load, claims.scan?.marginIn, table);
+  // The keyboard can push the form's own warnings out of view.
+  const caution = isLowConfidence(claims)
+    ? "Low confidence"
+    : doubt && `Could be ${doubt.freightClass}`;
   const missing = whatIsMissing(form.readings);
   return (
     <View style={styles.strip}>
@@ -34,9 +40,9 @@ export function LiveRating({ form, table }: { form: FormFields; table: ClassTabl
           <StripText variant="caption" weight="medium" color="summaryLabel">
             {CLASS_LABEL}
           </StripText>
-          {doubt && (
+          {caution !== null && (
             <StripText variant="caption" color="summaryWarning">
-              Could be {doubt.freightClass}
+              {caution}
             </StripText>
           )}
         </View>
