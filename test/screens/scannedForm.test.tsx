@@ -1,10 +1,11 @@
+import { lookAtBox } from "@cubeslip/scan-geometry/testing";
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { storedDraft } from "@/entities/draft/model/draftStore";
 import { restart, untilHome } from "../phone/form.ts";
 import { fill, press, startSignedIn } from "../phone/runApp.tsx";
 import { scannedDraft } from "../support/drafts.ts";
-import { openScan, scanPallet } from "./scanSteps.tsx";
+import { openScan, PALLET_BOX, scanPallet } from "./scanSteps.tsx";
 
 const LOW_CONFIDENCE = "Low confidence – verify or re-scan";
 
@@ -39,6 +40,12 @@ test("a size typed over no longer shows a margin", async () => {
   expect(margins).toEqual(["± 1 in", "± 1.5 in"]);
 });
 
+test("the bar above the keyboard repeats that the confidence is low", async () => {
+  await openDoubtfulScan();
+
+  expect(screen.getByText("Low confidence")).toBeVisible();
+});
+
 test("the low-confidence warning goes once every size is typed in", async () => {
   await openDoubtfulScan();
 
@@ -57,6 +64,19 @@ test("a re-scan replaces the doubtful scan and keeps what was typed", async () =
   expect(screen.queryByText(LOW_CONFIDENCE)).toBeNull();
   expect(screen.getByLabelText("Reference / PRO")).toHaveDisplayValue("DOOR 4");
   expect(screen.getByLabelText("Weight per piece")).toHaveDisplayValue("500");
+});
+
+test("a saved record can be scanned again, and its Detail shows the new size", async () => {
+  const { phone } = await scanAndType({ "Reference / PRO": "DOOR 4", "Weight per piece": "500" });
+  await press("Save");
+  await press(/^DOOR 4/);
+  await press("Edit");
+
+  await press("Scan again");
+  await scanPallet(phone, lookAtBox({ ...PALLET_BOX, heightIn: 36 }));
+  await press("Save");
+
+  expect(await screen.findByText(/× 36 in · Pallet/)).toBeVisible();
 });
 
 test("Save & next goes back to the camera, and the next scan keeps the reference", async () => {

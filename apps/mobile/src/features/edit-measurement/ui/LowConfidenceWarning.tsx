@@ -1,9 +1,8 @@
-import { router } from "expo-router";
-import { Keyboard } from "react-native";
 import type { DraftScan } from "@/entities/draft/model/draft";
 import { isLowConfidence } from "@/entities/measurement/model/isLowConfidence";
 import { LOW_CONFIDENCE_WARNING } from "@/entities/measurement/model/labels";
 import { Banner } from "@/shared/ui";
+import { scanAgain } from "../model/scanAgain";
 import { scanClaims } from "../model/scanClaims";
 
 export function LowConfidenceWarning({ scan }: { scan: DraftScan }) {
@@ -16,10 +15,4 @@ export function LowConfidenceWarning({ scan }: { scan: DraftScan }) {
       action={{ label: "Re-scan", onPress: scanAgain }}
     />
   );
-}
-
-/** The camera opens above the form, which keeps all that was typed. */
-function scanAgain() {
-  Keyboard.dismiss();
-  router.navigate("/scan");
 }

@@ -4,6 +4,7 @@ import { SnapshotView } from "@/entities/snapshot/ui/SnapshotView";
 import { useDevice } from "@/shared/device";
 import { Button } from "@/shared/ui";
 import { withPhoto } from "../model/fieldEdits";
+import { scanAgain } from "../model/scanAgain";
 import { scanClaims } from "../model/scanClaims";
 import type { FormFields } from "../model/useFields";
 
@@ -17,6 +18,7 @@ const REMOVE_QUESTION = {
 export function PhotoField({ form, onTakePhoto }: { form: FormFields; onTakePhoto: () => void }) {
   const { dialogs } = useDevice();
   const { snapshotRef, scan } = form.fields;
+  const outline = scanClaims(scan).scan?.outline;
 
   function take() {
     Keyboard.dismiss();
@@ -34,17 +36,14 @@ export function PhotoField({ form, onTakePhoto }: { form: FormFields; onTakePhot
   }
   return (
     <>
-      <SnapshotView
-        snapshotRef={snapshotRef}
-        outline={scanClaims(scan).scan?.outline}
-        maxHeight={size.illustration}
-      />
+      <SnapshotView snapshotRef={snapshotRef} outline={outline} maxHeight={size.illustration} />
       <View style={styles.buttons}>
+        {/* A plain photo in a scan's place would lose the measured box. */}
         <Button
-          label="Retake photo"
+          label={outline ? "Scan again" : "Retake photo"}
           kind="secondary"
           compact
-          onPress={take}
+          onPress={outline ? scanAgain : take}
           style={styles.button}
         />
         <Button
