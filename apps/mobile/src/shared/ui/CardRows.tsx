@@ -27,17 +27,18 @@ type SegmentsRowProps<Value extends string | number> = ComponentProps<typeof Seg
   hint?: string;
 };
 
-/** The segments sit beside their label, or below it when they do not fit. */
+/** A pair of segments sits beside its label where it fits. More get a line of their own. */
 export function SegmentsRow<Value extends string | number>({
   hint,
   ...segments
 }: SegmentsRowProps<Value>) {
   const styles = useStyles();
+  const isPair = segments.options.length === 2;
   return (
     <View style={[styles.row, styles.wrapping]}>
-      <Text style={styles.half}>{segments.label}</Text>
-      <View style={styles.half}>
-        <Segments {...segments} />
+      <Text style={styles.words}>{segments.label}</Text>
+      <View style={!isPair && styles.wholeLine}>
+        <Segments {...segments} compact={isPair} />
       </View>
       {hint !== undefined && (
         <Text variant="caption" color="muted" style={styles.hint}>
@@ -104,7 +105,7 @@ const useStyles = stylesFor((colors) => ({
   wrapping: { flexWrap: "wrap", alignContent: "center", rowGap: space.xs },
   words: { flexGrow: 1, flexShrink: 1 },
   value: { maxWidth: "100%" },
-  half: { flexGrow: 1, flexShrink: 1, minWidth: "47%" },
+  wholeLine: { width: "100%" },
   hint: { width: "100%", paddingBottom: space.sm },
   notice: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   pressed: { backgroundColor: colors.pressed },

@@ -10,10 +10,12 @@ interface Props<Value> {
   value: Value;
   onChange: (value: Value) => void;
   labelOf?: (value: Value) => string;
+  /** Needed beside anything else in a row: on a phone, growing segments take all of its width. */
+  compact?: boolean;
 }
 
 export function Segments<Value extends string | number>(props: Props<Value>) {
-  const { label, options, value, onChange, labelOf = String } = props;
+  const { label, options, value, onChange, labelOf = String, compact } = props;
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -25,7 +27,7 @@ export function Segments<Value extends string | number>(props: Props<Value>) {
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option)}
-            style={styles.target}
+            style={[styles.target, !compact && styles.growing]}
           >
             {({ pressed }) => (
               <View style={[styles.segment, chosen && styles.thumb, pressed && styles.pressed]}>
@@ -54,12 +56,12 @@ const useStyles = stylesFor((colors) => ({
     backgroundColor: colors.inset,
   },
   target: {
-    flexGrow: 1,
     flexShrink: 1,
     minHeight: size.target,
     minWidth: size.largeTarget,
     padding: space.xs,
   },
+  growing: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: "center",

@@ -26,6 +26,7 @@ export function SizeFields({ form, focus }: Props) {
           Size of one {handlingUnit === "other" ? "piece" : handlingUnit}
         </Text>
         <Segments
+          compact
           label="Size unit"
           options={LENGTH_UNITS}
           value={form.fields.lengthUnit}

@@ -21,6 +21,7 @@ export function WeightField({ form, focus }: { form: FormFields; focus: FieldFoc
       onChangeText={(text) => form.set({ weight: typeQuantity(text, weightUnit, form.mark) })}
       trailing={
         <Segments
+          compact
           label="Weight unit"
           options={WEIGHT_UNITS}
           value={weightUnit}
