@@ -97,5 +97,5 @@ const useStyles = stylesFor((colors) => ({
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
   lead: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   onBaseline: { alignItems: "baseline" },
-  freightClass: { flexDirection: "row", gap: space.xs },
+  freightClass: { flexDirection: "row", gap: space.xs, marginLeft: "auto" },
 }));

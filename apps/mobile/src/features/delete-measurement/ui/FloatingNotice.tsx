@@ -19,37 +19,51 @@ export function FloatingNotice({ icon, message, action, onDismiss }: Props) {
   ];
   return (
     <View style={styles.notice}>
-      {icon && <Icon name={icon} color="summaryWarning" />}
-      <Text variant="detail" weight="medium" color="onSummary" style={styles.message}>
-        {message}
-      </Text>
-      <Pressable role="button" onPress={() => action.onPress()} style={buttonStyle}>
-        <Text weight="bold" color="summaryFigure">
-          {action.label}
+      <View style={styles.words}>
+        {icon && <Icon name={icon} color="summaryWarning" />}
+        <Text variant="detail" weight="medium" color="onSummary" style={styles.message}>
+          {message}
         </Text>
-      </Pressable>
-      {onDismiss && (
-        <Pressable role="button" aria-label="Dismiss" onPress={onDismiss} style={buttonStyle}>
-          <Icon name="close" color="summaryLabel" />
+      </View>
+      <View style={styles.buttons}>
+        <Pressable role="button" onPress={() => action.onPress()} style={buttonStyle}>
+          <Text weight="bold" color="summaryFigure">
+            {action.label}
+          </Text>
         </Pressable>
-      )}
+        {onDismiss && (
+          <Pressable role="button" aria-label="Dismiss" onPress={onDismiss} style={buttonStyle}>
+            <Icon name="close" color="summaryLabel" />
+          </Pressable>
+        )}
+      </View>
     </View>
   );
 }
 
 const useStyles = stylesFor((colors) => ({
+  // The buttons sit beside a short message and drop below a long one.
   notice: {
     flexDirection: "row",
-    alignItems: "center",
-    gap: space.sm,
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     padding: space.xs,
-    paddingLeft: space.lg,
     borderRadius: radius.card,
     borderWidth: stroke.hairline,
     borderColor: colors.inputBorder,
     backgroundColor: colors.summary,
   },
-  message: { flex: 1, paddingVertical: space.sm },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  message: { flexShrink: 1 },
+  buttons: { flexDirection: "row" },
   button: {
     minWidth: size.target,
     minHeight: size.target,
