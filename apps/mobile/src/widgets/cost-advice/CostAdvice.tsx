@@ -4,8 +4,7 @@ import { ParcelWeight } from "@/features/parcel-weight/ui/ParcelWeight";
 import { SurchargeNotes } from "@/features/surcharge-notes/ui/SurchargeNotes";
 
 interface Props {
-  measurement: Load &
-    Pick<Measurement, "handlingUnit" | "enteredLengthUnit" | "enteredWeightUnit" | "scan">;
+  measurement: Load & Pick<Measurement, "handlingUnit" | "enteredLengthUnit" | "enteredWeightUnit">;
   table: ClassTable;
 }
 

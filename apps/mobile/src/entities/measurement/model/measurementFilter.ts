@@ -32,7 +32,7 @@ const rangeSchema = z
 export function filterFromParams(params: Record<string, unknown>): MeasurementFilter {
   return {
     search: textSchema.parse(params.search),
-    range: rangeSchema.parse(params),
+    range: rangeSchema.parse(params, { jitless: true }),
     classes: textSchema
       .parse(params.classes)
       .split(",")
