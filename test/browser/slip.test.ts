@@ -40,6 +40,18 @@ test.each([
   expect(pdf.toString("latin1").match(/\/Type \/Page\b/g)).toHaveLength(SLIPS.length);
 });
 
+test("formulas, markup, an emoji and a control character in the notes stay text", async () => {
+  const notes = "=1+1 +A1 @x <b>bold</b> &amp; {{style}} 📦 \u0007";
+  const measurement = measurementOf({ notes });
+  const slip = await browser.newPage();
+
+  await slip.setContent(
+    slipHtml([slipContent({ measurement, table: bundledClassTable, jpeg: null, place: null })]),
+  );
+
+  expect(await slip.locator(".notes").textContent()).toBe(notes);
+});
+
 test("nothing is cut off the fullest slip", async () => {
   const hiddenPx = await page
     .locator("section")
