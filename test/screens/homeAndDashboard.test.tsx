@@ -107,7 +107,8 @@ describe("the Dashboard", () => {
     await screen.findByLabelText(/^Cubic feet per day/);
 
     const labels = screen.UNSAFE_getAllByProps({ text: "Jun 10" });
-    expect(new Set(labels.map(({ props }) => props.x)).size).toBe(1);
+    const places = new Set(labels.map(({ props }) => props.x));
+    expect([...places]).toEqual([expect.any(Number)]);
   });
 
   test("warns that its figures may be short before the first restore", async () => {
