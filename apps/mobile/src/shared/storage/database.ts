@@ -25,6 +25,8 @@ export interface Database extends Reader {
 export async function openDatabase(connection: SqliteConnection): Promise<Database> {
   // FULL, so that a saved record survives a flat battery as well as a crash.
   await connection.exec("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;");
+  // By default a large restore would checkpoint after nearly every page that it pulls.
+  await connection.exec("PRAGMA wal_autocheckpoint = 8000");
   await migrate(connection);
 
   // Reads queue too: on a shared connection they would see a transaction's uncommitted rows.

@@ -115,15 +115,19 @@ export async function putMeasurements(
 ): Promise<void> {
   if (measurements.length === 0) return;
   const snapshotTransfer = syncState === "synced" ? "download" : "upload";
-  const values = measurements.flatMap((measurement): SqlValue[] => [
-    ...PLAIN_FIELDS.map((field) => measurement[field]),
-    Number(measurement.deleted),
-    measurement.scan ? JSON.stringify(measurement.scan) : null,
-    searchKey(measurement.reference),
-    searchKey(measurement.notes),
-    syncState,
-    measurement.snapshotRef === null || measurement.deleted ? null : snapshotTransfer,
-  ]);
+  // A loop, since without a JIT flatMap over a page takes twice as long.
+  const values: SqlValue[] = [];
+  for (const measurement of measurements) {
+    for (const field of PLAIN_FIELDS) values.push(measurement[field]);
+    values.push(
+      Number(measurement.deleted),
+      measurement.scan ? JSON.stringify(measurement.scan) : null,
+      searchKey(measurement.reference),
+      searchKey(measurement.notes),
+      syncState,
+      measurement.snapshotRef === null || measurement.deleted ? null : snapshotTransfer,
+    );
+  }
   const rows = measurements.map(() => ROW_PLACEHOLDERS).join();
   await tx.run(
     `INSERT INTO measurements (${INSERTED_COLUMNS.join()}) VALUES ${rows} ${UNLESS_STORED_IS_NEWER}`,

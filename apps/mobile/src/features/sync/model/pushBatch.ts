@@ -8,38 +8,48 @@ import { failureOf, pushRecords, type PushRecordsBodyItem, type PushResult } fro
 import type { Transaction } from "@/shared/storage";
 import { forLargeBody } from "../api/requests";
 import { dueRows, postpone, type QueueEntry } from "./queue";
+import { serverRestores } from "./serverRestore";
 import type { SyncContext } from "./syncContext";
 
 const BATCH = { step: "push", columns: ROW_COLUMNS, limit: 500 } as const;
 /** Up to this many records get through a weak signal within the usual time-out. */
 const SMALL_BATCH_SIZE = 50;
 
-/** Sends one batch of the records that are due, and resolves to whether more may be waiting. */
+interface SentBatch {
+  rows: QueueEntry[];
+  restoresBefore: number;
+}
+
+/** Sends one batch of the records that are due, and resolves to whether there were any. */
 export async function pushBatch(context: SyncContext): Promise<boolean> {
   const { db, http, clock } = context;
   const rows = await dueRows<MeasurementRow>(db, BATCH, clock.nowMs());
   if (rows.length === 0) return false;
 
   const carrier = rows.length > SMALL_BATCH_SIZE ? forLargeBody(http) : http;
+  const batch = { rows, restoresBefore: await serverRestores.read(db) };
   try {
     const { results } = await pushRecords(rows.map(toRecord), carrier);
-    await storeResults(context, rows, results);
+    await storeResults(context, batch, results);
   } catch (error) {
     // A push that fails on the server counts as refusing each record. Offline, they stay pending.
     const { kind, message: reason } = failureOf(error);
     if (kind === "refused") {
       const refusals = rows.map(({ id }): PushResult => ({ id, status: "refused", reason }));
-      await storeResults(context, rows, refusals);
+      await storeResults(context, batch, refusals);
     }
     throw error;
   }
-  return rows.length === BATCH.limit;
+  return true;
 }
 
-function storeResults({ db, clock }: SyncContext, sent: QueueEntry[], results: PushResult[]) {
+function storeResults({ db, clock }: SyncContext, batch: SentBatch, results: PushResult[]) {
   return db.write(["measurements"], async (tx) => {
+    // The answer may come from before the restore, so the rows stay queued.
+    if ((await serverRestores.read(tx)) !== batch.restoresBefore) return;
+
     const accepted: QueueEntry[] = [];
-    for (const [index, entry] of sent.entries()) {
+    for (const [index, entry] of batch.rows.entries()) {
       const result = results[index];
       if (result?.status === "ok") accepted.push(entry);
       else await markFailed(tx, entry, result?.reason ?? null, clock.nowMs());

@@ -1,6 +1,6 @@
 import { definePreference, type Transaction } from "@/shared/storage";
 
-/** How many restores this phone has noticed. An upload that spans one proves nothing. */
+/** How many restores this phone has noticed. A push or an upload that spans one proves nothing. */
 export const serverRestores = definePreference("serverRestores", 0);
 
 /** A server that was restored from a backup may lack anything that it once acknowledged. */

@@ -1,8 +1,9 @@
 import { millisecondsInDay as DAY_MS } from "date-fns/constants";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { saveMeasurement } from "@/entities/measurement/model/measurementEdits";
 import { measurementOf, sampleMeasurements } from "../../../../../../dev/sampleMeasurements.ts";
 import { twoPhones } from "../../../../../../test/support/syncingPhone.ts";
+import { serverRestores } from "./serverRestore";
 
 /** Two phones that both hold one synced record. */
 async function sharedRecord() {
@@ -109,4 +110,21 @@ test("a server that fails every push is still pulled from", async () => {
   await phone.save();
 
   expect(await phone.find(id)).not.toBeNull();
+});
+
+test("a batch is sent again when a pull notices a restore before the batch's answer arrives", async () => {
+  const { phone, account, server } = await sharedRecord();
+  const restore = await account.backUp();
+  const releasePulls = server.hold("GET /sync/pull");
+  const duringSecondPush = (act) =>
+    phone.duringNext("POST /sync/push", () => phone.duringNext("POST /sync/push", act));
+  duringSecondPush(async () => {
+    await restore();
+    releasePulls();
+    await vi.waitUntil(() => serverRestores.read(phone.db), 30_000);
+  });
+
+  await phone.saveAll(sampleMeasurements(501));
+
+  expect(account.records()).toHaveLength(502);
 });
