@@ -11,6 +11,8 @@ function InlineCalendar({ label, value, onPick }: DatePickerProps) {
       accessibilityLabel={label}
       mode="date"
       display="inline"
+      // It sets its own width, which on a small phone can be more than a card's.
+      style={{ alignSelf: "center" }}
       accentColor={colors.accent}
       value={value}
       onValueChange={(_, date) => onPick(date)}
