@@ -82,6 +82,17 @@ describe("Measurement Detail", () => {
     expect(await screen.findByRole("button", { name: /^123-456789/ })).toBeOnTheScreen();
   });
 
+  test("an undone deletion does not read as an edit", async () => {
+    await openDetail([pallet()]);
+
+    await press("Delete");
+    await screen.findByText("No measurements yet");
+    await press("Undo");
+    await press(/^123-456789/);
+
+    expect(await screen.findByLabelText("Last edited: Never")).toBeOnTheScreen();
+  });
+
   test("Share makes a spreadsheet of that one row", async () => {
     const { phone } = await openDetail(fivePallets());
 

@@ -4,7 +4,9 @@ import { isDeepStrictEqual } from "node:util";
 
 /** Only this much of a deleted record has to last. */
 function visible(record) {
-  return record?.deleted ? { id: record.id, updatedAt: record.updatedAt, deleted: true } : record;
+  if (record?.deleted) return { id: record.id, updatedAt: record.updatedAt, deleted: true };
+  // On the wire, a field that is undefined is left out.
+  return record && JSON.parse(JSON.stringify(record));
 }
 
 const isSame = (a, b) => isDeepStrictEqual(visible(a), visible(b));
@@ -17,7 +19,7 @@ export function createOracle() {
 
   /** A person who saw `before` asked for `wanted`, and the phone then showed `after`. */
   function witness(id, { before, wanted, after }) {
-    if (!isSame({ ...wanted, updatedAt: after?.updatedAt }, after)) {
+    if (!isSame({ ...wanted, updatedAt: after?.updatedAt, editedAt: after?.editedAt }, after)) {
       faults.push(`lost: a change to ${id} was not saved`);
     }
     histories.set(id, [...(histories.get(id) ?? []), { before, after, month }]);

@@ -42,6 +42,7 @@ export function checkMeasurement(
   measurement.id = measurement.id.toLowerCase();
   measurement.createdAt = toUtcTime(measurement.createdAt);
   measurement.updatedAt = toUtcTime(measurement.updatedAt);
+  measurement.editedAt &&= toUtcTime(measurement.editedAt);
   return { ok: true, measurement };
 }
 

@@ -71,6 +71,8 @@ export const measurementSchema = z.object(
     notes: textSchema("The notes", MAX_NOTES_LENGTH),
     createdAt: timeSchema("The time of measuring"),
     updatedAt: timeSchema("The time of the last edit"),
+    /** When the content last changed, if a deletion or its undoing has moved `updatedAt` since. */
+    editedAt: timeSchema("The time of the last edit").optional(),
     deleted: z.boolean("The record does not say whether it is deleted."),
     scan: scanEvidenceSchema.nullable().optional(),
   },

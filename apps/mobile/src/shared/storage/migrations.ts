@@ -35,6 +35,7 @@ export const MIGRATIONS = [
     scanConfidence REAL,
     snapshotRef TEXT,
     notes TEXT NOT NULL,
+    editedAt TEXT,
     scanJson TEXT
   ) STRICT;
 

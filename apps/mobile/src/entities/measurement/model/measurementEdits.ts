@@ -29,12 +29,13 @@ export function saveMeasurement(
   return db.write(["measurements", "unsent"], async (tx) => {
     const stored = await findMeasurement(tx, content.id);
     const updatedAt = nextUpdatedAt(stored?.updatedAt, nowMs);
-    await putMeasurements(tx, [{ ...content, updatedAt, deleted: false }], "pending");
+    const edited = { ...content, updatedAt, editedAt: undefined, deleted: false };
+    await putMeasurements(tx, [edited], "pending");
     await alongside?.(tx);
   });
 }
 
-/** Deletes a measurement or undoes that. Both are edits, so an undo beats a delete already sent. */
+/** Deletes a measurement or undoes that. Each gets a new stamp, so an undo beats a sent delete. */
 export function setDeleted(
   db: Database,
   id: string,
@@ -45,6 +46,7 @@ export function setDeleted(
     const stored = await findMeasurement(tx, id);
     if (!stored || isPurged(stored)) return;
     const updatedAt = nextUpdatedAt(stored.updatedAt, nowMs);
-    await putMeasurements(tx, [{ ...stored, updatedAt, deleted }], "pending");
+    const editedAt = stored.editedAt ?? stored.updatedAt;
+    await putMeasurements(tx, [{ ...stored, updatedAt, editedAt, deleted }], "pending");
   });
 }

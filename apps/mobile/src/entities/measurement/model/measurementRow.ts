@@ -11,7 +11,8 @@ export interface StoredMeasurement extends Measurement {
   syncError: string | null;
 }
 
-export interface MeasurementRow extends Omit<StoredMeasurement, "deleted" | "scan"> {
+export interface MeasurementRow extends Omit<StoredMeasurement, "editedAt" | "deleted" | "scan"> {
+  editedAt: string | null;
   deleted: 0 | 1;
   scanJson: string | null;
 }
@@ -42,7 +43,7 @@ const PLAIN_FIELDS = [
 ] as const;
 
 /** Select these to get a `MeasurementRow`. */
-export const ROW_COLUMNS = `${PLAIN_FIELDS.join()}, deleted, scanJson, syncState, syncError`;
+export const ROW_COLUMNS = `${PLAIN_FIELDS.join()}, editedAt, deleted, scanJson, syncState, syncError`;
 
 /** Field by field: without a JIT, a rest or a spread of a row takes ten times as long. */
 export function measurementIn(row: MeasurementRow): Measurement {
@@ -68,6 +69,7 @@ export function measurementIn(row: MeasurementRow): Measurement {
     notes: row.notes,
     createdAt: row.createdAt,
     updatedAt: row.updatedAt,
+    editedAt: row.editedAt ?? undefined,
     deleted: row.deleted === 1,
     scan: row.scanJson === null ? null : (JSON.parse(row.scanJson) as ScanEvidence),
   };
@@ -79,6 +81,7 @@ export function fromRow(row: MeasurementRow): StoredMeasurement {
 
 const WRITTEN_COLUMNS = [
   ...PLAIN_FIELDS,
+  "editedAt",
   "deleted",
   "scanJson",
   "referenceKey",
@@ -120,6 +123,7 @@ export async function putMeasurements(
   for (const measurement of measurements) {
     for (const field of PLAIN_FIELDS) values.push(measurement[field]);
     values.push(
+      measurement.editedAt ?? null,
       Number(measurement.deleted),
       measurement.scan ? JSON.stringify(measurement.scan) : null,
       searchKey(measurement.reference),

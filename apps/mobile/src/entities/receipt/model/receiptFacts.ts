@@ -14,7 +14,7 @@ import { HANDLING_UNIT_LABELS } from "@/entities/measurement/model/labels";
 
 /** All that was recorded of a measurement but its reference and notes, as labelled lines. */
 export function receiptFacts(measurement: Measurement, formatTime: (instant: string) => string) {
-  const { scan, scanConfidence, createdAt, updatedAt } = measurement;
+  const { scan, scanConfidence, createdAt, updatedAt, editedAt = updatedAt } = measurement;
   const facts = {
     "Handling unit": HANDLING_UNIT_LABELS[measurement.handlingUnit],
     Pieces: String(measurement.pieces),
@@ -26,7 +26,7 @@ export function receiptFacts(measurement: Measurement, formatTime: (instant: str
     "Scale taken from": scan && SCALE_NAMES[scan.scale],
     Confidence: scanConfidence !== null && formatConfidence(scanConfidence),
     Measured: formatTime(createdAt),
-    "Last edited": updatedAt === createdAt ? "Never" : formatTime(updatedAt),
+    "Last edited": editedAt === createdAt ? "Never" : formatTime(editedAt),
   };
   return Object.entries(facts).flatMap(([label, value]) => (value ? { label, value } : []));
 }

@@ -76,6 +76,27 @@ test("an undo beats a deletion that was already sent", async () => {
   expect(await other.find(id)).toMatchObject({ deleted: false, notes: "first" });
 });
 
+test("after an undo, every phone still knows when the record was last edited", async () => {
+  const { phone, other, id } = await sharedRecord();
+  const { updatedAt } = await phone.find(id);
+
+  await phone.delete(id);
+  await phone.undo(id);
+  await other.syncNow();
+
+  expect(await other.find(id)).toMatchObject({ editedAt: updatedAt });
+});
+
+test("an edit after an undo is the last edit", async () => {
+  const { phone, id } = await sharedRecord();
+  await phone.delete(id);
+  await phone.undo(id);
+
+  await phone.edit(id, { notes: "changed" });
+
+  expect(await phone.find(id)).toMatchObject({ notes: "changed", editedAt: undefined });
+});
+
 test("a phone that was away past a purge loses the record, with its older edit", async () => {
   const { phone, other, server, id } = await sharedRecord();
   other.isOffline = true;
