@@ -1,8 +1,5 @@
 import { once } from "node:events";
-import { mkdtempSync, rmSync } from "node:fs";
 import { createServer } from "node:http";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { parse } from "node:querystring";
 import { setTimeout as sleep } from "node:timers/promises";
 import { nodeDevice } from "../support/nodeDevice.ts";
@@ -15,10 +12,10 @@ import { Refusal } from "./refusal.ts";
  * or "" for all, and return the function that ends the trouble.
  */
 export async function startFakeServer({ pageSize = 500 } = {}) {
-  const folder = mkdtempSync(join(tmpdir(), "cubeslip-fake-"));
+  const { files, deleteFiles } = nodeDevice();
   let clockAheadMs = 0;
   const nowMs = () => Date.now() + clockAheadMs;
-  const api = fakeApi({ files: nodeDevice(folder).files, nowMs, pageSize });
+  const api = fakeApi({ files, nowMs, pageSize });
   const troubles = new Set();
   const requests = [];
 
@@ -89,7 +86,7 @@ export async function startFakeServer({ pageSize = 500 } = {}) {
       const closed = once(server.close(), "close");
       server.closeAllConnections();
       await closed;
-      rmSync(folder, { recursive: true, force: true });
+      deleteFiles();
     },
   };
 }

@@ -1,7 +1,4 @@
 import { EventEmitter } from "node:events";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { AxiosError } from "axios";
 // Under jest-expo the plain import is the phone's build, whose requests go nowhere.
 import nodeAxios from "axios/dist/node/axios.cjs";
@@ -9,16 +6,18 @@ import { View } from "react-native";
 import { nodeDevice } from "../support/nodeDevice.ts";
 import { testCamera } from "./testCamera.tsx";
 
-const phonesFolder = mkdtempSync(join(tmpdir(), "cubeslip-phones-"));
-afterAll(() => rmSync(phonesFolder, { recursive: true, force: true }));
+const devices = [];
+afterAll(() => devices.forEach((device) => device.deleteFiles()));
 
 /**
  * The device services of one phone, on real SQLite, files and HTTP. What it stores outlives a run
  * of the app. Without a server's address it is in airplane mode.
  */
 export function testPhone({ serverUrl = "" } = {}) {
+  const device = nodeDevice();
+  devices.push(device);
   return {
-    ...nodeDevice(mkdtempSync(join(phonesFolder, "phone-"))),
+    ...device,
     camera: testCamera(),
     motion: testMotion(),
     network: testNetwork(serverUrl),

@@ -6,10 +6,8 @@ import { createSync } from "@/features/sync/model/createSync";
 import { createUserHttp } from "@/shared/api";
 import { openDatabase } from "@/shared/storage/database";
 import { manualClock } from "../support/manualClock.ts";
-import { connectToSqlite, nodeDevice } from "../support/nodeDevice.ts";
+import { connectToSqlite, crypto } from "../support/nodeDevice.ts";
 import { memoryFolder } from "./memoryFolder.ts";
-
-const { crypto } = nodeDevice("");
 
 /** The app's own database, API client and sync, on a simulated network and clock. */
 export async function simulatedPhone(network, session, startMs) {

@@ -1,7 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { onTestFinished } from "vitest";
 import { createSessionStore } from "@/entities/session/model/sessionStore";
 import { createSignIn } from "@/features/sign-in/model/createSignIn";
@@ -12,12 +9,11 @@ export const someEmail = () => `${randomUUID()}@example.com`;
 
 /** A phone that runs the app's session and sign-in without their screens. */
 export function accountPhone(serverUrl) {
-  const folder = mkdtempSync(join(tmpdir(), "cubeslip-account-"));
-  const deleteFiles = () => rmSync(folder, { recursive: true, force: true });
+  const { deleteFiles, ...device } = nodeDevice();
   onTestFinished(deleteFiles);
 
   const phone = {
-    ...nodeDevice(folder),
+    ...device,
     network: steeredNetwork(serverUrl),
     browser: { returnUrl: "cubeslip://auth/callback", open: async () => null },
     /** As on iOS: the files go, and the secure store stays. */

@@ -1,13 +1,29 @@
 import { createHash, getRandomValues, randomUUID } from "node:crypto";
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from "node:fs";
+import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import BetterSqlite from "better-sqlite3";
 import type { Cryptography, Files, Folder, Secrets, Sqlite } from "@/shared/device";
 
-/** A phone's storage and cryptography on Node: real SQLite and real files, all under `root`. */
-export function nodeDevice(root: string) {
-  return { sqlite: sqliteIn(root), files: filesIn(root), secrets: secretsInMemory(), crypto };
+/** A phone's storage and cryptography on Node: real SQLite and real files, in a new temporary folder. */
+export function nodeDevice() {
+  const root = mkdtempSync(join(tmpdir(), "cubeslip-phone-"));
+  return {
+    sqlite: sqliteIn(root),
+    files: filesIn(root),
+    secrets: secretsInMemory(),
+    crypto,
+    deleteFiles: () => rmSync(root, { recursive: true, force: true }),
+  };
 }
 
 export function connectToSqlite(path: string): ReturnType<Sqlite["open"]> {
@@ -61,7 +77,7 @@ function secretsInMemory(): Secrets {
   };
 }
 
-const crypto: Cryptography = {
+export const crypto: Cryptography = {
   randomUuid: () => randomUUID(),
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
   sha256: async (bytes) => new Uint8Array(createHash("sha256").update(bytes).digest()),

@@ -1,6 +1,3 @@
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { AxiosError, getAdapter } from "axios";
 import { onTestFinished } from "vitest";
 import {
@@ -33,8 +30,7 @@ export async function twoPhones({ pageSize = 500 } = {}) {
 
 /** The app's storage and sync without its screens. Each action waits for the sync that it starts. */
 async function syncingPhone(server, startMs) {
-  const folder = mkdtempSync(join(tmpdir(), "cubeslip-sync-"));
-  const device = nodeDevice(folder);
+  const device = nodeDevice();
   const session = server.signIn(EMAIL);
   const statements = [];
   const sqlite = { open: () => recordingConnection(statements) };
@@ -107,7 +103,7 @@ async function syncingPhone(server, startMs) {
   onTestFinished(async () => {
     await phone.sync.stop();
     await close();
-    rmSync(folder, { recursive: true });
+    device.deleteFiles();
   });
   return phone;
 }
