@@ -39,12 +39,11 @@ export const MIGRATIONS = [
     scanJson TEXT
   ) STRICT;
 
-  -- It holds all that search and the daily totals read, so that neither visits the table.
+  -- It holds what search, shipments and the daily totals sift, so that they need not visit the table.
   CREATE INDEX measurementsByTime
     ON measurements (createdAt, id, cubicFeet, totalWeightLb, freightClass, referenceKey, notesKey)
     WHERE deleted = 0;
   CREATE INDEX measurementsByClass ON measurements (freightClass, createdAt, id) WHERE deleted = 0;
-  CREATE INDEX measurementsByReference ON measurements (referenceKey, createdAt) WHERE deleted = 0;
 
   -- These two hold only unfinished rows, so a sync with nothing to do reads nothing.
   CREATE INDEX syncQueue

@@ -53,7 +53,7 @@ async function unitsAround(db: Reader, unit: StoredMeasurement): Promise<StoredM
 
   const shifted = (ms: number) => new Date(Date.parse(unit.createdAt) + ms).toISOString();
   const rows = await db.all<MeasurementRow>(
-    `SELECT ${ROW_COLUMNS} FROM measurements INDEXED BY measurementsByReference
+    `SELECT ${ROW_COLUMNS} FROM measurements INDEXED BY measurementsByTime
      WHERE deleted = 0 AND referenceKey = ? AND createdAt BETWEEN ? AND ?`,
     [referenceKey, shifted(-SHIPMENT_LOOKUP_MS), shifted(SHIPMENT_LOOKUP_MS)],
   );

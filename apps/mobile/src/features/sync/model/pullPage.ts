@@ -8,19 +8,40 @@ import { pullProgress, type PullProgress } from "./pullProgress";
 import { queueEverything } from "./serverRestore";
 import type { SyncContext } from "./syncContext";
 
-/** Fetches and stores the next page of what has changed on the server. */
-export async function pullPage({ db, http, clock }: SyncContext): Promise<PullAnswer> {
-  const progress = await pullProgress.read(db);
+/** For one sync: gives the function that fetches and stores the next page of the server's changes. */
+export function createPullPage(context: SyncContext): () => Promise<PullAnswer> {
+  const { db, clock } = context;
+  let pageAhead: Promise<PullAnswer> | null = null;
+
+  return async function pullPage() {
+    const before = await pullProgress.read(db);
+    const page = await (pageAhead ?? fetchPage(context, before));
+    const progress = advance(before, page, clock.nowMs());
+
+    // Tables first, so that no stored record ever names one that the phone lacks.
+    for (const table of page.classTables) await addClassTable(db, table);
+
+    // The next page travels while this one is stored. Never the last: that must follow every push.
+    const isNextLast = page.remaining <= page.records.length;
+    const next = isNextLast ? null : fetchPage(context, progress);
+    const storing = storePage(context, page, progress);
+    await Promise.allSettled([next, storing]);
+    await storing;
+    pageAhead = next;
+    return page;
+  };
+}
+
+async function fetchPage({ db, http }: SyncContext, { cursor, remaining }: PullProgress) {
   const { byVersion } = await readClassTables(db);
-  const expectsFullPage = progress.cursor === null || progress.remaining > 0;
-  const page = await pullRecords(
-    { since: progress.cursor ?? undefined, classTables: [...byVersion.keys()].join() },
+  const expectsFullPage = cursor === null || remaining > 0;
+  return pullRecords(
+    { since: cursor ?? undefined, classTables: [...byVersion.keys()].join() },
     expectsFullPage ? forLargeBody(http) : http,
   );
+}
 
-  // Tables first, so that no stored record ever names one that the phone lacks.
-  for (const table of page.classTables) await addClassTable(db, table);
-
+async function storePage({ db }: SyncContext, page: PullAnswer, progress: PullProgress) {
   const records = page.records.map((record) => ("createdAt" in record ? record : purged(record)));
   const topics: Topic[] = [pullProgress.topic];
   if (records.length > 0 || page.epochChanged) topics.push("measurements");
@@ -29,9 +50,8 @@ export async function pullPage({ db, http, clock }: SyncContext): Promise<PullAn
   await db.write(topics, async (tx) => {
     if (page.epochChanged) await queueEverything(tx);
     await putMeasurements(tx, records, "synced");
-    await pullProgress.put(tx, advance(progress, page, clock.nowMs()));
+    await pullProgress.put(tx, progress);
   });
-  return page;
 }
 
 function advance(progress: PullProgress, page: PullAnswer, nowMs: number): PullProgress {

@@ -149,3 +149,22 @@ test("a batch is sent again when a pull notices a restore before the batch's ans
 
   expect(account.records()).toHaveLength(502);
 });
+
+test.each([1, 2, 3, 4, 5])(
+  "an edit that loses a conflict at page %i of a long pull takes the winner",
+  async (pageNumber) => {
+    const { phone, account } = await twoPhones({ pageSize: 2 });
+    account.push(sampleMeasurements(10));
+    const winner = measurementOf({ notes: "later", updatedAt: "2099-01-01T00:00:00.000Z" });
+    const atPull = (number, act) =>
+      phone.duringNext("GET /sync/pull", number > 1 ? () => atPull(number - 1, act) : act);
+    atPull(pageNumber, () => {
+      phone.duringNext("POST /sync/push", () => void account.push([winner]));
+      return saveMeasurement(phone.db, { ...winner, notes: "earlier" }, phone.clock.nowMs());
+    });
+
+    await phone.syncNow();
+
+    expect(await phone.find(winner.id)).toMatchObject({ notes: "later" });
+  },
+);

@@ -1,5 +1,5 @@
 import { failureOf } from "@/shared/api";
-import { pullPage } from "./pullPage";
+import { createPullPage } from "./pullPage";
 import { pullProgress } from "./pullProgress";
 import { pushBatch } from "./pushBatch";
 import type { SyncContext } from "./syncContext";
@@ -7,13 +7,16 @@ import { syncDefaults } from "./syncDefaults";
 
 /** Pushes a batch for each page that it pulls, so that neither a backlog nor a restore blocks the other. */
 export async function syncRecords(context: SyncContext): Promise<void> {
+  const pullPage = createPullPage(context);
+
   // Without a cursor from before its first push, a phone could not notice a restored server.
   const { cursor } = await pullProgress.read(context.db);
-  if (cursor === null) await pullPage(context);
+  if (cursor === null) await pullPage();
 
   // A server that cannot write, as with a full disk, can often still be read.
   async function pullDespite(pushError: unknown): Promise<never> {
-    if (failureOf(pushError).kind === "refused") await pullToTheEnd(context);
+    let canPull = failureOf(pushError).kind === "refused";
+    while (canPull) canPull = (await pullPage()).hasMore;
     throw pushError;
   }
 
@@ -22,7 +25,7 @@ export async function syncRecords(context: SyncContext): Promise<void> {
   while (hasMore) {
     // Side by side, so that the phone stores a page while the server stores the next batch.
     const pushing = pushBatch(context);
-    const pulling = pullPage(context);
+    const pulling = pullPage();
     await Promise.allSettled([pushing, pulling]);
 
     const hasPushed = await pushing.catch(pullDespite);
@@ -31,9 +34,4 @@ export async function syncRecords(context: SyncContext): Promise<void> {
     // A push that lost a conflict is answered "ok", so a pull must follow to bring the winner.
     hasMore = hasPushed || page.hasMore || page.epochChanged;
   }
-}
-
-async function pullToTheEnd(context: SyncContext): Promise<void> {
-  let page = await pullPage(context);
-  while (page.hasMore) page = await pullPage(context);
 }
