@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { millisecondsInDay as DAY_MS } from "date-fns/constants";
 import { expect, test, vi } from "vitest";
 import { saveMeasurement } from "@/entities/measurement/model/measurementEdits";
+import { putMeasurements } from "@/entities/measurement/model/measurementRow";
 import { measurementOf, sampleMeasurements } from "../../../../../../dev/sampleMeasurements.ts";
 import { twoPhones } from "../../../../../../test/support/syncingPhone.ts";
 import { serverRestores } from "./serverRestore";
@@ -160,7 +161,9 @@ test("an edit that loses a conflict just before a long pull's last page takes th
   duringPull(4, () => {
     // Slow enough for a page that was fetched alongside to have missed the winner.
     phone.duringNext("POST /sync/push", () => sleep(200).then(() => account.push([winner])));
-    return saveMeasurement(phone.db, { ...winner, notes: "earlier" }, phone.clock.nowMs());
+    // Queued as a retry that falls due is: a save would ask for another sync as well.
+    const loser = measurementOf({ id: winner.id, notes: "earlier" });
+    return phone.db.write([], (tx) => putMeasurements(tx, [loser], "pending"));
   });
 
   await phone.syncNow();
