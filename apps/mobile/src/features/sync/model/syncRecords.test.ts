@@ -154,7 +154,7 @@ test("a batch is sent again when a pull notices a restore before the batch's ans
 
 test("an edit that loses a conflict just before a long pull's last page takes the winner", async () => {
   const { phone, account } = await twoPhones({ pageSize: 2 });
-  account.push(sampleMeasurements(10));
+  account.push(sampleMeasurements(9));
   const winner = measurementOf({ notes: "later", updatedAt: "2099-01-01T00:00:00.000Z" });
   const duringPull = (number, act) =>
     phone.duringNext("GET /sync/pull", number > 1 ? () => duringPull(number - 1, act) : act);
