@@ -10,7 +10,6 @@ import {
 } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { setImmediate } from "node:timers/promises";
 import { pathToFileURL } from "node:url";
 import BetterSqlite from "better-sqlite3";
 import type { Cryptography, Files, Folder, Secrets, Sqlite } from "@/shared/device";
@@ -40,11 +39,7 @@ export function connectToSqlite(path: string): ReturnType<Sqlite["open"]> {
 
 function sqliteIn(root: string): Sqlite {
   return {
-    async open(fileName) {
-      const connection = await connectToSqlite(join(root, fileName));
-      // A phone's SQLite has its own thread, so a transaction does not hold requests back.
-      return { ...connection, exec: (sql) => setImmediate(sql).then(connection.exec) };
-    },
+    open: (fileName) => connectToSqlite(join(root, fileName)),
     remove: async (fileName) => rmSync(join(root, fileName)),
   };
 }
