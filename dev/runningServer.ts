@@ -29,7 +29,7 @@ export async function forgetSignInLimits({ databaseUrl }: RunningServer): Promis
 }
 
 export async function post(
-  { apiUrl }: RunningServer,
+  { apiUrl }: Pick<RunningServer, "apiUrl">,
   path: string,
   body: object,
   headers: Record<string, string> = {},

@@ -1,4 +1,5 @@
 // Remakes the README's pictures from the browser preview: `npm run screenshots`.
+import { post } from "../../dev/runningServer.ts";
 import { sampleMeasurements } from "../../dev/sampleMeasurements.ts";
 import { startPreview } from "./startPreview.ts";
 import { field, markPallet, openTab, signInByEmail, tap } from "./steps.ts";
@@ -9,10 +10,8 @@ const SETTLE_MS = 1500;
 const preview = await startPreview();
 try {
   const { accessToken } = await preview.server.signIn(EMAIL);
-  await fetch(`${preview.server.url}/sync/push`, {
-    method: "POST",
-    headers: { authorization: `Bearer ${accessToken}`, "content-type": "application/json" },
-    body: JSON.stringify(sampleMeasurements(400, { days: 45 })),
+  await post({ apiUrl: preview.server.url }, "/sync/push", sampleMeasurements(400, { days: 45 }), {
+    authorization: `Bearer ${accessToken}`,
   });
 
   const page = await preview.openPhone({ deviceScaleFactor: 2 });
