@@ -18,7 +18,7 @@ function folderAt(directory: Directory): Folder {
       const aside = new File(Paths.cache, randomUUID());
       const file = new File(directory, name);
       directory.create({ idempotent: true });
-      aside.write(bytes);
+      writeWhole(aside, bytes);
       await aside.move(file, { overwrite: true });
       return file.uri;
     },
@@ -28,6 +28,14 @@ function folderAt(directory: Directory): Folder {
     remove: async (name) => deleteIfPresent(new File(directory, name)),
     removeAll: async () => deleteIfPresent(directory),
   };
+}
+
+/** On a nearly full disk, Android writes what fits and reports no error. */
+function writeWhole(file: File, bytes: Bytes): void {
+  file.write(bytes);
+  if (file.size >= bytes.length) return;
+  file.delete();
+  throw new Error("The phone is out of space.");
 }
 
 export function deleteIfPresent(entry: File | Directory): void {
