@@ -31,6 +31,10 @@ test.each(["48 x 40 x 6 ft", "48x40x6'"])("%s is a pallet, not a load 40 ft wide
   expect(inchesOf(pasted, "cm")).toEqual([48, 40, 72]);
 });
 
+test("8' x 40 x 12 is a flat load 8 ft long, not one 40 ft wide", () => {
+  expect(inchesOf("8' x 40 x 12", "in")).toEqual([96, 40, 12]);
+});
+
 test.each(["20 x 4 x 4.5 ft", "20 x 4 x 4 ft 6 in"])("%s is all in feet", (pasted) => {
   expect(inchesOf(pasted, "in")).toEqual([240, 48, 54]);
 });

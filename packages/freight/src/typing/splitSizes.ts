@@ -35,7 +35,10 @@ function sharedUnitName(sizes: string[]): string | undefined {
   const written = sizes.map(unitNameOf).find((name) => name && unitNamed(name));
   if (!written || unitNamed(written) !== WRITTEN_UNITS.ft) return written;
   const bare = sizes.filter((size) => !unitNameOf(size));
-  return bare.every((size) => parseFloat(size) > WIDEST_LOAD_FT) ? "in" : written;
+  const isTooWide = (size: string) => parseFloat(size) > WIDEST_LOAD_FT;
+  // One large number may be the length in feet, but not once that is given, as in 8' x 40 x 12.
+  const areInches = unitNameOf(sizes[0] ?? "") ? bare.some(isTooWide) : bare.every(isTooWide);
+  return areInches ? "in" : written;
 }
 
 function unitNameOf(size: string): string | undefined {
