@@ -14,7 +14,9 @@ export function exactCubicInches({ lengthIn, widthIn, heightIn }: Sizes): Big {
   return Big(lengthIn).times(widthIn).times(heightIn);
 }
 
-function exactDensityPcf(weightLb: Big, cubicInches: Big): number {
+/** Rounded half-up to 2 decimals; 0 when there is no cube. */
+export function exactDensityPcf(weightLb: Big, cubicInches: Big): number {
+  if (cubicInches.eq(0)) return 0;
   return TwoDecimals(weightLb).times(CUBIC_INCHES_PER_CUBIC_FOOT).div(cubicInches).toNumber();
 }
 
@@ -30,7 +32,6 @@ export function pieceDensityPcf(sizes: Sizes, weightLb: number): number {
 
 /** Total weight ÷ total cube, rounded like any density; 0 when there is no cube. */
 export function pooledDensityPcf(totalWeightLb: number, cubicFeet: number): number {
-  if (cubicFeet === 0) return 0;
   const cubicInches = withoutFloatNoise(cubicFeet * CUBIC_INCHES_PER_CUBIC_FOOT);
   return exactDensityPcf(withoutFloatNoise(totalWeightLb), cubicInches);
 }

@@ -42,3 +42,9 @@ test("a shipment of one record rates as that record does, also on a tie", () => 
     pieces: 7,
   });
 });
+
+test("like units a hair under a class break stay under it when pooled", () => {
+  const unit = piece(78.3463, 67.12585, 568.1091, 25926.432832982);
+
+  expect(shipmentTotals([unit, unit, unit, unit], bundledClassTable).freightClass).toBe("85");
+});

@@ -1,6 +1,6 @@
 import { Big } from "big.js";
 import { bandOf, type ClassTable } from "../rating/classTable.ts";
-import { exactCubicInches, pooledDensityPcf } from "../rating/density.ts";
+import { exactCubicInches, exactDensityPcf } from "../rating/density.ts";
 import type { Load, Rating } from "../rating/rateFreight.ts";
 import { CUBIC_INCHES_PER_CUBIC_FOOT } from "../units.ts";
 
@@ -22,12 +22,10 @@ export function sumLoads(loads: readonly Load[]): Omit<ShipmentTotals, "freightC
     cubicInches = cubicInches.plus(exactCubicInches(load).times(load.pieces));
     weightLb = weightLb.plus(Big(load.weightLbPerPiece).times(load.pieces));
   }
-  const cubicFeet = cubicInches.toNumber() / CUBIC_INCHES_PER_CUBIC_FOOT;
-  const totalWeightLb = weightLb.toNumber();
   return {
     pieces,
-    cubicFeet,
-    totalWeightLb,
-    densityPcf: pooledDensityPcf(totalWeightLb, cubicFeet),
+    cubicFeet: cubicInches.toNumber() / CUBIC_INCHES_PER_CUBIC_FOOT,
+    totalWeightLb: weightLb.toNumber(),
+    densityPcf: exactDensityPcf(weightLb, cubicInches),
   };
 }
