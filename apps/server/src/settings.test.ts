@@ -27,6 +27,7 @@ test.each([
   ["PORT", "eighty"],
   ["PORT", "70000"],
   ["TRUSTED_PROXIES", "true"],
+  ["TRUSTED_PROXIES", "0.0.0.0/0"],
   ["APP_LINKS", "callback"],
   ["APPLE_PRIVATE_KEY", "AuthKey.p8"],
 ])("%s=%j is refused by name", (name, value) => {

@@ -15,10 +15,12 @@ const count = z.coerce.number("must be 1 or more").int().min(1);
 
 const commaList = z.string().transform((text) => text.split(",").map((item) => item.trim()));
 
-const proxyAddress = z.union(
-  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(["loopback", "uniquelocal"])],
-  'must list addresses, CIDR ranges, "loopback" or "uniquelocal"',
-);
+const proxyAddress = z
+  .union(
+    [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(["loopback", "uniquelocal"])],
+    'must list addresses, CIDR ranges, "loopback" or "uniquelocal"',
+  )
+  .refine((range) => !range.endsWith("/0"), "must list your own proxies, not every address");
 
 const appleKey = z.string().transform((pem, context) => {
   try {
