@@ -1,10 +1,10 @@
 // The specification's eleven acceptance checks. Jest runs this file as iOS and as Android.
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
-import { subDays } from "date-fns/subDays";
 import { utils } from "xlsx";
-import { measurementOf, sampleMeasurements } from "../../dev/sampleMeasurements.ts";
+import { sampleMeasurements } from "../../dev/sampleMeasurements.ts";
 import { startFakeServer } from "../fake-server/fakeServer.ts";
 import { PALLET, startManualEntry, untilHome } from "../phone/form.ts";
+import { findCard, measuredDaysAgo, setClock } from "../phone/lists.ts";
 import { fill, openTab, press, startApp, startSignedIn } from "../phone/runApp.tsx";
 import { testPhone } from "../phone/testPhone.tsx";
 import { openScan, scanPallet } from "../screens/scanSteps.tsx";
@@ -13,17 +13,15 @@ import { bytesOf, sheetIn } from "../support/exportedFiles.ts";
 const EMAIL = "dock@example.com";
 
 let server;
-beforeEach(async () => void (server = await startFakeServer()));
+beforeEach(async () => {
+  setClock(new Date(2026, 5, 10, 12));
+  server = await startFakeServer();
+});
 afterEach(() => server.close());
 
 const onlinePhone = () => testPhone({ serverUrl: server.url });
 const serverRecords = () => server.accountOf(EMAIL).records();
-const findCard = (reference) => screen.findByRole("button", { name: new RegExp(`^${reference},`) });
-const madeDaysAgo = (days) =>
-  measurementOf({
-    reference: `${days} days ago`,
-    createdAt: subDays(Date.now(), days).toISOString(),
-  });
+const madeDaysAgo = (days) => measuredDaysAgo(days, `${days} days ago`);
 
 async function signInOn(phone) {
   startApp(phone);
@@ -204,6 +202,7 @@ test("11. the 30-day Dashboard counts 20 records, in the classes that History sh
 
   await openTab("Dashboard");
   await press("30 days", "radio");
+  await screen.findByText("May 12 – Jun 10, 2026");
   const days = await chartFigures("Measurements per day", /: (?<count>\d+) measurement/g);
   const classes = await chartFigures("Class distribution", /Class (?<name>[\d.]+): (?<count>\d+)/g);
   await openTab("History");

@@ -102,6 +102,7 @@ test("a double tap opens one share sheet", async () => {
 
   await act(async () => [button, button].forEach((tapped) => fireEvent.press(tapped)));
 
+  await sharedFile(phone);
   await screen.findByText("Recent exports");
   expect(phone.sharing.shareFile).toHaveBeenCalledTimes(1);
 });
