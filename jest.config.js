@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import expoPreset from "jest-expo/jest-preset.js";
 
 const [untransformed, ...alsoUntransformed] = expoPreset.transformIgnorePatterns;
@@ -33,8 +34,8 @@ function project(platform, testMatch) {
 }
 
 export default {
-  // By default one core is left idle, which on a two-core machine is half of them.
-  maxWorkers: "100%",
+  // The default idles one of two cores, and in a container it counts the whole host's.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // On an empty cache, the first test of a file also waits for Babel.
   testTimeout: 300_000,
   projects: [
