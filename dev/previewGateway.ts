@@ -12,7 +12,13 @@ interface Addresses {
 export async function startPreviewGateway({ port, apiUrl, metroUrl }: Addresses) {
   const gateway = fastify({ forceCloseConnections: true, bodyLimit: 100_000_000 });
   await gateway.register(fastifyHttpProxy, { prefix: "/api", upstream: apiUrl });
-  await gateway.register(fastifyHttpProxy, { upstream: metroUrl, websocket: true });
+  await gateway.register(fastifyHttpProxy, {
+    upstream: metroUrl,
+    websocket: true,
+    // No time limit, since a first bundle takes minutes. No kept connections, since Metro times
+    // them out when it has been busy, with their requests unread.
+    undici: { headersTimeout: 0, pipelining: 0 },
+  });
 
   // Plays the phone's PDF printer.
   gateway.post<{ Body: string }>("/print", async (request) => {
@@ -26,6 +32,6 @@ export async function startPreviewGateway({ port, apiUrl, metroUrl }: Addresses)
     }
   });
 
-  await gateway.listen({ port, host: "127.0.0.1" });
-  return { close: () => gateway.close() };
+  const url = await gateway.listen({ port, host: "127.0.0.1" });
+  return { url, close: () => gateway.close() };
 }
