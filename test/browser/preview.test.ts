@@ -7,13 +7,12 @@ import { sheetIn } from "../support/exportedFiles.ts";
 import { FIRST_BUNDLE_MS, startPreview } from "./startPreview.ts";
 import { field, markPallet, openTab, signInByEmail, tap } from "./steps.ts";
 
-const SYNCED = { timeout: 20_000 };
-
 let preview;
 
 beforeAll(async () => {
   preview = await startPreview();
   await preview.openPhone();
+  await preview.closePhones();
 }, FIRST_BUNDLE_MS);
 afterEach(() => preview.closePhones());
 afterAll(() => preview.close());
@@ -51,12 +50,12 @@ test("a pallet goes from the camera to the server and into a spreadsheet", async
   const get = await apiAs("dock@example.com");
   const pull = async () => (await (await get("/sync/pull")).json()).records;
   await expect
-    .poll(pull, SYNCED)
+    .poll(pull)
     .toMatchObject([{ lengthIn: length, widthIn: width, heightIn: height, freightClass: "70" }]);
 
   const [record] = await pull();
   const snapshot = async () => Buffer.from(await (await get(`/media/${record.id}`)).arrayBuffer());
-  await expect.poll(async () => hash("sha256", await snapshot()), SYNCED).toBe(record.snapshotRef);
+  await expect.poll(async () => hash("sha256", await snapshot())).toBe(record.snapshotRef);
   expect((await snapshot()).length).toBeLessThanOrEqual(300_000);
 
   await openTab(page, "History");
@@ -77,9 +76,7 @@ test("a second phone gets the record and its snapshot on signing in", async () =
   await tap(phoneB, /^0012345678, class 70/);
 
   const snapshot = phoneB.getByRole("img", { name: "Snapshot" }).first().locator("img");
-  await expect
-    .poll(() => snapshot.evaluate((image) => image.naturalWidth), SYNCED)
-    .toBeGreaterThan(0);
+  await expect.poll(() => snapshot.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 });
 
 test.each(["Google", "Apple"])(
@@ -95,6 +92,6 @@ test.each(["Google", "Apple"])(
     await providerPage.getByRole("button", { name: "Continue" }).click({ noWaitAfter: true });
     await openTab(page, "Settings");
 
-    await expect.poll(() => page.getByText("social@example.com").isVisible(), SYNCED).toBe(true);
+    await expect.poll(() => page.getByText("social@example.com").isVisible()).toBe(true);
   },
 );

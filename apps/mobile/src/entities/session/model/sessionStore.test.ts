@@ -15,7 +15,6 @@ const pull = (http) =>
     () => "ok",
     (error) => failureOf(error).kind,
   );
-const eventually = (read) => expect.poll(read, { timeout: 20_000 });
 const userAfterRestart = async (phone) => (await phone.start()).app().session?.user.id;
 
 /** As sync's requests do. */
@@ -75,7 +74,7 @@ test("an expired sign-in stays ended after a restart", async () => {
 
   await pull(session.http);
 
-  await eventually(() => app().ending?.reason).toBe("expired");
+  await expect.poll(() => app().ending?.reason).toBe("expired");
   expect(await userAfterRestart(phone)).toBeUndefined();
 });
 
@@ -84,7 +83,7 @@ test("signing out revokes the tokens on the server", async () => {
 
   await session.signOut();
 
-  await eventually(() => pull(createUserHttp(phone.network, granted))).toBe("signedOut");
+  await expect.poll(() => pull(createUserHttp(phone.network, granted))).toBe("signedOut");
 });
 
 test("signing out offline takes the tokens off the phone", async () => {

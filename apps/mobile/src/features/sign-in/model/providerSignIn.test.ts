@@ -45,7 +45,7 @@ test("an app that was killed while the browser was open signs in from the link",
   const neverReturn = () => new Promise(() => {});
   const { phone, signIn, email, links } = await withBrowser({ deliver: neverReturn });
   signIn.continueWith("google");
-  await expect.poll(() => links, { timeout: 20_000 }).toHaveLength(1);
+  await expect.poll(() => links).toHaveLength(1);
 
   const restarted = await phone.start();
   await restarted.signIn.returnFromBrowser(queryOf(links[0]));
@@ -63,7 +63,7 @@ test("a link that arrives by both paths is redeemed once", async () => {
 
   await signIn.continueWith("google");
 
-  await expect.poll(() => phone.secrets.get("session"), { timeout: 20_000 }).not.toBeNull();
+  await expect.poll(() => phone.secrets.get("session")).not.toBeNull();
   expect(phone.network.sentTo(REDEEM)).toHaveLength(1);
 });
 
