@@ -28,12 +28,10 @@ await runProgram(async () => {
   const mailboxPort = await claimPort("MAILBOX_PORT");
   const metroPort = await claimPort("METRO_PORT");
   const previewPort = await claimPort("PREVIEW_PORT");
-  const previewMetroPort = await getPort();
 
   const host = lanAddress();
   const publicUrl = `http://${host}:${apiPort}`;
   const apiUrl = `http://127.0.0.1:${apiPort}`;
-  const metroUrl = `http://127.0.0.1:${previewMetroPort}`;
   const previewOrigins = [`http://localhost:${previewPort}`, `http://127.0.0.1:${previewPort}`];
   const appLinks = ["cubeslip-dev:/", ...previewOrigins].map((origin) => `${origin}/auth/callback`);
 
@@ -41,6 +39,9 @@ await runProgram(async () => {
   const { startSignInProviders } = await import("./sign-in-provider/startSignInProviders.ts");
   const providers = await startSignInProviders({ publicUrl, host });
   const mailbox = await startMailbox({ webPort: mailboxPort });
+  // Picked after those have their ports, or one of them could be given this one.
+  const previewMetroPort = await getPort();
+  const metroUrl = `http://127.0.0.1:${previewMetroPort}`;
   const gateway = await startPreviewGateway({ port: previewPort, apiUrl, metroUrl });
 
   const programs = concurrently(
