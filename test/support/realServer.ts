@@ -11,7 +11,7 @@ import {
   type Surroundings,
 } from "./real-server/surroundings.ts";
 
-// Every test file may run at once, and PostgreSQL takes 100 connections by default.
+// Several test files run at once, and PostgreSQL takes 100 connections by default.
 const FEW_CONNECTIONS = { DATABASE_CONNECTIONS: "4" };
 
 interface Options {
@@ -26,10 +26,11 @@ export type RealServer = Awaited<ReturnType<typeof startRealServer>>;
 /** The real server in this process, on a database, media folder and mailbox of its own. */
 export async function startRealServer({ settings, withProviders }: Options = {}) {
   const surroundings = await createSurroundings({ ...FEW_CONNECTIONS, ...settings });
-  let clockAheadMs = 0;
+  // The clock stands still, so that nothing expires sooner or later on a slow machine.
+  let nowMs = Date.now();
   const { url, api, stop } = await startServer(
     readSettings(surroundings.settings),
-    () => new Date(Date.now() + clockAheadMs),
+    () => new Date(nowMs),
   );
   surroundings.settings.PUBLIC_URL = url;
   const providers = withProviders ? await addProviders(api.backend, surroundings) : null;
@@ -43,7 +44,7 @@ export async function startRealServer({ settings, withProviders }: Options = {})
     db: api.backend.db,
     /** Moves the server's clock on: tokens and codes expire, limits lapse, purges fall due. */
     advanceClock(ms: number): void {
-      clockAheadMs += ms;
+      nowMs += ms;
     },
     /** Runs the hourly clean-up now. */
     cleanUp: () => cleanUp(api.backend, api.log),

@@ -68,7 +68,7 @@ test.concurrent("the log names each request, but holds no code, token or email",
   await logging.stop();
 
   const wanted = [`\\b${code}\\b`, email, session.accessToken, session.refreshToken, "in-a-query"];
-  const log = logging.log.join("\n").replaceAll(/"pid":\d+/g, "");
+  const log = logging.log.join("\n").replaceAll(/"(pid|responseTime)":[\d.]+/g, "");
   const found = log.match(new RegExp([...wanted, failure.requestId].join("|"), "g"));
 
   expect(new Set(found)).toEqual(new Set([failure.requestId]));

@@ -155,7 +155,9 @@ test("a locked email can sign in the next day", async () => {
 
 test("a resend replaces the code", async () => {
   const { email, code } = await askForCode();
-  await askAgain(email);
+  // One new code in a million has the old one's digits.
+  let newest = code;
+  while (newest === code) newest = await askAgain(email);
 
   expect((await verify(email, code)).body.code).toBe("wrong_code");
 });
