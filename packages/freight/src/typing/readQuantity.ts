@@ -4,6 +4,7 @@ import { parseAmount } from "./parseAmount.ts";
 import type { DecimalMark } from "./parseNumber.ts";
 import { plainCharacters } from "./plainCharacters.ts";
 import { rangeMessage } from "./rangeMessage.ts";
+import { leavesUnitInDoubt } from "./splitSizes.ts";
 import { unitNameEndings } from "./writtenUnits.ts";
 
 /** What a field holds. "partial" is half-typed: show its message only once the field is left. */
@@ -20,6 +21,7 @@ const NUMBER_ENDINGS = ["6", "64", "2", "4", "/64", "1/2"];
 export function readQuantity(text: string, unit: Unit, mark: DecimalMark): FieldReading {
   const plain = plainCharacters(text);
   if (plain === "") return { status: "empty" };
+  if (leavesUnitInDoubt(plain)) return { status: "error", message: "Give each size its unit." };
 
   const reading = readFinished(plain, unit, mark);
   if (reading.status === "value") return reading;

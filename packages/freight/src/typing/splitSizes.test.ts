@@ -15,6 +15,8 @@ test.each([
   "48”L x 40”W x 52”H",
   "L: 48 x W: 40 x H: 52",
   `4' x 40 x 52`,
+  `4' x 40" x 52"`,
+  `48" x 40 in x 52`,
   `48 x 40 x 4'4"`,
 ])("%s gives all three sizes", (pasted) => {
   expect(inchesOf(pasted, "in")).toEqual([48, 40, 52]);
@@ -38,6 +40,14 @@ test("8' x 40 x 12 is a flat load 8 ft long, not one 40 ft wide", () => {
 test.each(["20 x 4 x 4.5 ft", "20 x 4 x 4 ft 6 in"])("%s is all in feet", (pasted) => {
   expect(inchesOf(pasted, "in")).toEqual([240, 48, 54]);
 });
+
+test.each(["8' x 12 x 12", "20 x 4' x 4'", `48" x 4' x 5`, "1.2 m x 80 cm x 2"])(
+  "%s could mean two loads, so it stays in its field and is asked for its units",
+  (pasted) => {
+    expect(splitSizes(pasted)).toBeNull();
+    expect(readQuantity(pasted, "in", ".").message).toBe("Give each size its unit.");
+  },
+);
 
 test("sides labelled in another order are not taken as length, width and height", () => {
   expect(inchesOf("52H x 40W x 48L", "in")).toEqual([undefined, 40, undefined]);
