@@ -47,6 +47,7 @@ test.each([
   ["a band that ends at its start", "100", { maxPcf: 8 }, /class 100 .* above its start/],
   ["a first band above 0", "400", { minPcf: 0.5 }, /class 400 .* start at 0/],
   ["a closed last band", "50", { maxPcf: 99 }, /class 50 .* must be null/],
+  ["a mistyped class", "92.5", { freightClass: "925" }, /class 100 .* cheaper .* class 925/],
   ["a class that is no number", "50", { freightClass: "cheap" }, /"cheap" needs a number/],
 ])("a table with %s is refused, naming the band", (_fault, freightClass, change, message) => {
   const bands = bundledClassTable.bands.map((band) =>

@@ -19,7 +19,7 @@ export const classTableSchema = z.object({
     .array(classBandSchema)
     .min(1, "The table has no bands.")
     .superRefine((bands, context) => {
-      for (const message of coverageFaults(bands)) context.addIssue({ code: "custom", message });
+      for (const message of bandFaults(bands)) context.addIssue({ code: "custom", message });
     }),
 });
 
@@ -48,13 +48,14 @@ export function bandOf(densityPcf: number, table: ClassTable): ClassBand {
   return band;
 }
 
-function coverageFaults(bands: ClassBand[]): string[] {
+function bandFaults(bands: ClassBand[]): string[] {
   const rising = [...bands].sort((a, b) => a.minPcf - b.minPcf);
   return rising.flatMap((band, index) => {
+    const next = rising[index + 1];
     const fault =
       index === 0 && band.minPcf !== 0
         ? "is the first, so it must start at 0"
-        : upperEndFault(band, rising[index + 1]);
+        : (upperEndFault(band, next) ?? classOrderFault(band, next));
     return fault ? [`The ${nameOf(band)} ${fault}.`] : [];
   });
 }
@@ -65,6 +66,13 @@ function upperEndFault({ minPcf, maxPcf }: ClassBand, next: ClassBand | undefine
   if (maxPcf <= minPcf) return "must end above its start";
   if (maxPcf < next.minPcf) return `leaves a gap before the ${nameOf(next)}`;
   return null;
+}
+
+/** Catches a slip such as 925 for 92.5: denser freight is never dearer. */
+function classOrderFault(band: ClassBand, next: ClassBand | undefined): string | null {
+  return next && compareClasses(band.freightClass, next.freightClass) < 0
+    ? `is cheaper than the denser ${nameOf(next)}`
+    : null;
 }
 
 function nameOf(band: ClassBand): string {
