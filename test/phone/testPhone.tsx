@@ -66,7 +66,7 @@ function testNetwork(serverUrl) {
     serverUrl,
     adapter: async (config) => {
       if (!connected) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
-      return http(config);
+      return http({ ...config, proxy: false });
     },
     isConnected: async () => connected,
     onChange: changes.listen,
