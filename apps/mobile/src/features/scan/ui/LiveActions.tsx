@@ -1,8 +1,7 @@
 import { space } from "@cubeslip/design-tokens";
 import { StyleSheet, View } from "react-native";
-import { Button } from "@/shared/ui";
+import { Button, useIsLargeText } from "@/shared/ui";
 import type { LiveCamera } from "../model/useLiveCamera";
-import { useIsLargeText } from "./textScale";
 
 /** "Take picture" does what a tap on the floor does, within reach of a thumb. */
 export function LiveActions({

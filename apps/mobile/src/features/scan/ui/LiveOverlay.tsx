@@ -3,14 +3,13 @@ import { floorGrid } from "@cubeslip/scan-geometry";
 import { StyleSheet, View } from "react-native";
 import { Defs, LinearGradient, Path, Stop, Svg } from "react-native-svg";
 import { useStore } from "zustand";
-import { Icon, Text, type IconName } from "@/shared/ui";
+import { Icon, MOST_BAR_TEXT_SCALE, Text, type IconName } from "@/shared/ui";
 import { gravityInView } from "../model/cameraAxes";
 import { coachingLine } from "../model/coaching";
 import type { PhoneVector } from "../model/motionLog";
 import type { LiveCamera } from "../model/useLiveCamera";
 import { useScanState } from "../model/useScan";
 import type { ViewSize } from "./Stage";
-import { MOST_BAR_TEXT_SCALE } from "./textScale";
 
 /** The floor plane as the motion sensors feel it, and one line of coaching. */
 export function LiveOverlay({ live, size }: { live: LiveCamera; size: ViewSize }) {

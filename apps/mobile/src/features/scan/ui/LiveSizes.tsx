@@ -3,9 +3,8 @@ import { formatLength, formatMargin, quantityFigure, SIDES, type Side } from "@c
 import type { Reading } from "@cubeslip/scan-geometry";
 import { StyleSheet, View } from "react-native";
 import { useDraftLengthUnit } from "@/entities/draft/model/useDraft";
-import { Text } from "@/shared/ui";
+import { MOST_BAR_TEXT_SCALE, Text } from "@/shared/ui";
 import { useShownReading } from "../model/useScan";
-import { MOST_BAR_TEXT_SCALE } from "./textScale";
 
 const LETTERS: Record<Side, string> = { length: "L", width: "W", height: "H" };
 

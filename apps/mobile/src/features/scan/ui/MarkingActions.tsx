@@ -1,13 +1,12 @@
 import { radius, size, space } from "@cubeslip/design-tokens";
 import { Pressable, View } from "react-native";
 import { stylesFor } from "@/shared/theme";
-import { Button, Icon, Text, type IconName } from "@/shared/ui";
+import { Button, Icon, MOST_BAR_TEXT_SCALE, Text, type IconName } from "@/shared/ui";
 import { nextCorner } from "../model/grips";
 import { canSkip, hasPulledTop } from "../model/marking";
 import type { Measured } from "../model/measureMarking";
 import { useCapture } from "../model/useCapture";
 import { useScan, useScanState } from "../model/useScan";
-import { MOST_BAR_TEXT_SCALE } from "./textScale";
 
 export function MarkingActions({ held, onCaptured }: { held: Measured; onCaptured: () => void }) {
   const styles = useStyles();

@@ -1,13 +1,12 @@
 import { size, space, typeScale } from "@cubeslip/design-tokens";
 import { MARK_NAMES } from "@cubeslip/scan-geometry";
 import { StyleSheet, View } from "react-native";
-import { Text, useAnnouncement } from "@/shared/ui";
+import { MOST_BAR_TEXT_SCALE, Text, useAnnouncement } from "@/shared/ui";
 import { nextCorner } from "../model/grips";
 import { marksOf } from "../model/marking";
 import type { Measured } from "../model/measureMarking";
 import { promptFor } from "../model/prompts";
 import { CornerDiagram } from "./BoxDiagram";
-import { MOST_BAR_TEXT_SCALE } from "./textScale";
 
 /** What to do next, in a diagram and in words. Its height is fixed, or the picture would shift. */
 export function MarkingPrompt({ held }: { held: Measured }) {

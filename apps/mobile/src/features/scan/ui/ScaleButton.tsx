@@ -3,11 +3,10 @@ import { useState } from "react";
 import { Pressable, View } from "react-native";
 import { useDraftLengthUnit } from "@/entities/draft/model/useDraft";
 import { stylesFor } from "@/shared/theme";
-import { Icon, Text } from "@/shared/ui";
+import { Icon, Text, useIsLargeText } from "@/shared/ui";
 import { describeScale } from "../model/scaleChoice";
 import { useScanState } from "../model/useScan";
 import { ScaleSheet } from "./ScaleSheet";
-import { useIsLargeText } from "./textScale";
 
 /** Shows what the sizes rest on, and opens the chooser. */
 export function ScaleButton() {

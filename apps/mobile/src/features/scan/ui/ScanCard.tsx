@@ -2,10 +2,10 @@ import { size, space } from "@cubeslip/design-tokens";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { stylesFor } from "@/shared/theme";
+import { useIsLargeText } from "@/shared/ui";
 import { useScanState } from "../model/useScan";
 import { LiveSizes } from "./LiveSizes";
 import { ScaleButton } from "./ScaleButton";
-import { useIsLargeText } from "./textScale";
 
 /**
  * The opaque card under the picture. The sizes are always in view; the rest scrolls where room is

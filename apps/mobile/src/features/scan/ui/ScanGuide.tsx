@@ -4,9 +4,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Ellipse, G, Path } from "react-native-svg";
 import { useColors } from "@/shared/theme";
-import { Text } from "@/shared/ui";
+import { Text, useIsLargeText } from "@/shared/ui";
 import { BoxShape, CornerDiagram, Drawing } from "./BoxDiagram";
-import { useIsLargeText } from "./textScale";
 
 const DRAWING_PT = size.tile / 2;
 
