@@ -46,7 +46,7 @@ export function Sheet({ title, onClose, children, footer }: Props) {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer !== undefined && <View style={styles.content}>{footer}</View>}
+          {footer !== undefined && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -70,4 +70,5 @@ const useStyles = stylesFor((colors) => ({
   },
   title: { flex: 1 },
   content: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.lg },
+  footer: { paddingTop: space.sm },
 }));
