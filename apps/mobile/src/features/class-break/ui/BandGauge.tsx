@@ -29,7 +29,7 @@ export function BandGauge({ room, table }: { room: RoomToBreaks; table: ClassTab
             </>
           )}
         </View>
-        <Text variant="caption" weight="semibold" centered>
+        <Text variant="caption" weight="semibold" centered style={styles.ownLabel}>
           Class {band.freightClass}: {span}
         </Text>
       </View>
@@ -53,6 +53,7 @@ function NeighbourBand({ freightClass }: { freightClass: string }) {
 const useStyles = stylesFor((colors) => ({
   gauge: { flexDirection: "row", gap: space.xs, paddingTop: space.xs },
   ownBand: { flex: 1, gap: space.sm },
+  ownLabel: { paddingHorizontal: space.sm },
   neighbour: { minWidth: size.target, gap: space.sm },
   track: { height: space.sm, borderRadius: radius.pill, backgroundColor: colors.hairline },
   ownTrack: { flexDirection: "row", alignItems: "center", backgroundColor: colors.accent },
