@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { getAdapter } from "axios";
-import { createHttp } from "@/shared/api";
+import { createHttp, pullRecords, pushRecords } from "@/shared/api";
+import { measurementOf } from "../../dev/sampleMeasurements.ts";
 
 export const MONTH_MS = 31 * 86_400_000;
 
@@ -15,6 +16,14 @@ export async function signIn(server, email = newEmail()) {
   const Authorization = `Bearer ${session.accessToken}`;
   const http = (request) => send({ ...request, headers: { ...request.headers, Authorization } });
   return { ...session, email, http };
+}
+
+/** A session whose account holds one record, with the cursor of a pull that has brought it. */
+export async function withOneRecord(server) {
+  const session = await signIn(server);
+  const record = measurementOf();
+  await pushRecords([record], session.http);
+  return { ...session, record, since: (await pullRecords({}, session.http)).cursor };
 }
 
 /** How a call was refused, as "404 not_found". */

@@ -5,6 +5,7 @@ import { publishClassTable } from "../../apps/server/src/class-table/classTableS
 import { replaceEpoch } from "../../apps/server/src/sync/pullRepository.ts";
 import { accountContract } from "./accountContract.ts";
 import { mediaContract } from "./mediaContract.ts";
+import { ownChangesContract } from "./ownChangesContract.ts";
 import { syncContract } from "./syncContract.ts";
 
 // What the app relies on, asked of both servers through the app's own client.
@@ -37,5 +38,6 @@ describe.each([
 
   accountContract(server);
   syncContract(server);
+  ownChangesContract(server);
   mediaContract(server);
 });

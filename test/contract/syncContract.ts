@@ -2,26 +2,19 @@ import { bundledClassTable } from "@cubeslip/freight";
 import { expect, test } from "vitest";
 import { pullRecords, pushRecords } from "@/shared/api";
 import { measurementOf, sampleMeasurements } from "../../dev/sampleMeasurements.ts";
-import { MONTH_MS, refusalOf, restamped, signIn } from "./client.ts";
+import { MONTH_MS, refusalOf, restamped, signIn, withOneRecord } from "./client.ts";
 
 export function syncContract(server) {
   const recordsOf = async (http) => (await pullRecords({}, http)).records;
 
-  async function withOneRecord() {
-    const session = await signIn(server);
-    const record = measurementOf();
-    await pushRecords([record], session.http);
-    return { ...session, record, since: (await pullRecords({}, session.http)).cursor };
-  }
-
   test("a pushed record is pulled just as it was sent", async () => {
-    const { http, record } = await withOneRecord();
+    const { http, record } = await withOneRecord(server);
 
     expect(await recordsOf(http)).toEqual([record]);
   });
 
   test("a cursor gives only what has changed since", async () => {
-    const { http, since } = await withOneRecord();
+    const { http, since } = await withOneRecord(server);
     const later = measurementOf();
 
     await pushRecords([later], http);
@@ -33,7 +26,7 @@ export function syncContract(server) {
   });
 
   test("a higher stamp replaces the stored record", async () => {
-    const { http, record } = await withOneRecord();
+    const { http, record } = await withOneRecord(server);
     const edited = restamped(record, 1, { notes: "Door 4" });
 
     await pushRecords([edited], http);
@@ -46,7 +39,7 @@ export function syncContract(server) {
     ["a tie", 0, "rival"],
     ["a lost conflict", -1, "rival"],
   ])("%s is answered ok and changes nothing", async (_, byMs, notes) => {
-    const { http, record, since } = await withOneRecord();
+    const { http, record, since } = await withOneRecord(server);
 
     const { results } = await pushRecords([restamped(record, byMs, { notes })], http);
 
@@ -88,7 +81,7 @@ export function syncContract(server) {
   });
 
   test("another account's push of the same id leaves the owner's record alone", async () => {
-    const { http, record } = await withOneRecord();
+    const { http, record } = await withOneRecord(server);
     const stranger = await signIn(server);
 
     await pushRecords([restamped(record, 1, { deleted: true })], stranger.http);
@@ -97,7 +90,7 @@ export function syncContract(server) {
   });
 
   test("after 30 days a tombstone is a bare marker", async () => {
-    const { email, http, record } = await withOneRecord();
+    const { email, http, record } = await withOneRecord(server);
     const tombstone = restamped(record, 1, { deleted: true });
     await pushRecords([tombstone], http);
 
@@ -110,7 +103,7 @@ export function syncContract(server) {
   });
 
   test("a bare marker can be pushed", async () => {
-    const { http, record } = await withOneRecord();
+    const { http, record } = await withOneRecord(server);
     const marker = restamped({ id: record.id, updatedAt: record.updatedAt, deleted: true }, 1);
 
     await pushRecords([marker], http);
@@ -119,7 +112,7 @@ export function syncContract(server) {
   });
 
   test("after a restore, an old cursor is told so and starts from zero", async () => {
-    const { email, http, record, since } = await withOneRecord();
+    const { email, http, record, since } = await withOneRecord(server);
 
     await server.replaceEpoch(email);
 

@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
 import { checkMeasurement, INITIAL_DEFAULTS } from "@cubeslip/freight";
 import { Refusal } from "./refusal.ts";
 
@@ -35,9 +36,10 @@ export function fakeAccount(email, { files, tables, nowMs, pageSize }) {
     const check = isMarker
       ? { ok: true, measurement: input }
       : checkMeasurement(input, (wanted) => tables.find(({ version }) => version === wanted));
-    if (!check.ok) return { id: input.id, status: "refused", reason: check.reason };
+    if (!check.ok) return { result: { id: input.id, status: "refused", reason: check.reason } };
     store(check.measurement);
-    return { id: input.id, status: "ok" };
+    const isNormalised = !isDeepStrictEqual(check.measurement, input);
+    return { result: { id: input.id, status: "ok" }, isNormalised };
   }
 
   function liveSnapshotRef(measurementId) {
@@ -57,7 +59,11 @@ export function fakeAccount(email, { files, tables, nowMs, pageSize }) {
       if (!Array.isArray(inputs) || inputs.length > MAX_PUSH_RECORDS) {
         throw new Refusal("invalid_request", `A push holds at most ${MAX_PUSH_RECORDS} records.`);
       }
-      return { results: inputs.map(pushOne) };
+      const from = `${epoch}:${state.counter}`;
+      const outcomes = inputs.map(pushOne);
+      const results = outcomes.map(({ result }) => result);
+      if (outcomes.some(({ isNormalised }) => isNormalised)) return { results };
+      return { results, ownChanges: { from, to: `${epoch}:${state.counter}` } };
     },
 
     pull({ since = `${epoch}:0`, classTables = "" }) {

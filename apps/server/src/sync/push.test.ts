@@ -185,5 +185,5 @@ test("a push over 4 MB is refused before its body is read", async () => {
 });
 
 test("an empty push has no results", async () => {
-  expect((await (await newPhone(server)).push()).body).toEqual({ results: [] });
+  expect((await (await newPhone(server)).push()).body.results).toEqual([]);
 });

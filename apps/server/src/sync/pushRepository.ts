@@ -2,17 +2,17 @@ import type { Queryable } from "../database/transaction.ts";
 import type { SyncedRecord } from "./syncSchemas.ts";
 
 /**
- * Stores each record that is newer than the stored one, and says whether the user still exists.
- * Taking numbers from the user's row locks it until commit, so a pull can never see a number
- * while a lower one is still to come.
+ * Stores each record that is newer than the stored one, and gives the user's last change number
+ * before and after, or nothing if the user is gone. Taking numbers from the user's row locks it
+ * until commit, so a pull can never see a number while a lower one is still to come.
  */
 export async function storeNewerRecords(
   db: Queryable,
   userId: string,
   records: SyncedRecord[],
   now: Date,
-): Promise<boolean> {
-  const { rowCount } = await db.query({
+) {
+  const { rows } = await db.query<{ epoch: string; before: number; after: number }>({
     name: "store newer records",
     text: `
       WITH counter AS (
@@ -31,7 +31,8 @@ export async function storeNewerRecords(
           snapshot_ref = excluded.snapshot_ref, record = excluded.record
         WHERE excluded.updated_at > stored.updated_at
       )
-      SELECT FROM counter`,
+      SELECT epoch, last_used::float8 AS before, (last_used + $2)::float8 AS after
+      FROM counter, sync_epoch`,
     values: [
       userId,
       records.length,
@@ -44,7 +45,7 @@ export async function storeNewerRecords(
       records.map((record) => JSON.stringify(record)).join("\n"),
     ],
   });
-  return rowCount === 1;
+  return rows[0];
 }
 
 function stateOf(record: SyncedRecord): "live" | "deleted" | "purged" {

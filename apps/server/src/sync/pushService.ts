@@ -1,8 +1,10 @@
+import { isDeepStrictEqual } from "node:util";
 import { checkMeasurement, measurementSchema, type ClassTable } from "@cubeslip/freight";
 import { z } from "zod";
 import { accountDeleted } from "../account/accountDeleted.ts";
 import type { Backend } from "../backend.ts";
 import { listClassTables } from "../class-table/classTableRepository.ts";
+import { cursorText } from "./cursor.ts";
 import { storeNewerRecords } from "./pushRepository.ts";
 import { purgedRecordSchema, type PushResult, type SyncedRecord } from "./syncSchemas.ts";
 
@@ -17,6 +19,7 @@ export async function pushRecords({ db, now }: Backend, userId: string, inputs: 
   const tables = await listClassTables(db);
   const results: PushResult[] = [];
   const newestById = new Map<string, SyncedRecord>();
+  let isAnyNormalised = false;
 
   for (const input of inputs) {
     const id = anythingWithId.safeParse(input).data?.id ?? "";
@@ -26,13 +29,19 @@ export async function pushRecords({ db, now }: Backend, userId: string, inputs: 
       continue;
     }
     results.push({ id, status: "ok" });
+    isAnyNormalised ||= !isDeepStrictEqual(record, input);
     const earlier = newestById.get(record.id);
     if (!earlier || record.updatedAt > earlier.updatedAt) newestById.set(record.id, record);
   }
 
-  const userExists = await storeNewerRecords(db, userId, [...newestById.values()], now());
-  if (!userExists) throw accountDeleted();
-  return { results };
+  const numbers = await storeNewerRecords(db, userId, [...newestById.values()], now());
+  if (!numbers) throw accountDeleted();
+  // The sender lacks the form that was stored, so it must pull this push back.
+  if (isAnyNormalised) return { results };
+
+  const { epoch, before, after } = numbers;
+  const cursorAt = (changeNumber: number) => cursorText({ epoch, changeNumber, remaining: 0 });
+  return { results, ownChanges: { from: cursorAt(before), to: cursorAt(after) } };
 }
 
 function readRecord(input: unknown, tables: ClassTable[]): SyncedRecord | { reason: string } {

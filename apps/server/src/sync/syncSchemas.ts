@@ -30,8 +30,13 @@ const pushResultSchema = z
 
 export type PushResult = z.infer<typeof pushResultSchema>;
 
+const ownChangesSchema = z
+  .object({ from: z.string(), to: z.string() })
+  .describe("Two cursors with nothing between them but this push's records, just as sent.")
+  .meta({ id: "OwnChanges" });
+
 export const pushAnswerSchema = z
-  .object({ results: z.array(pushResultSchema) })
+  .object({ results: z.array(pushResultSchema), ownChanges: ownChangesSchema.optional() })
   .meta({ id: "PushAnswer" });
 
 export const pullQuerySchema = z.object({

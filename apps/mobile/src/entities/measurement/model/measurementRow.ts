@@ -100,7 +100,7 @@ const KEEPS_ITS_TRANSFER = `
 const STORED = `(${WRITTEN_COLUMNS.join()})`;
 const INCOMING = `(${WRITTEN_COLUMNS.map((column) => `excluded.${column}`).join()})`;
 
-// Every pushed record is pulled back unchanged, and the last condition spares writing it again.
+// A pushed record can be pulled back unchanged, and the last condition spares writing it again.
 const UNLESS_STORED_IS_NEWER = `
   ON CONFLICT (id) DO UPDATE SET ${STORED} = ${INCOMING},
     snapshotTransfer = iif(${KEEPS_ITS_TRANSFER}, snapshotTransfer, excluded.snapshotTransfer),

@@ -8,14 +8,18 @@ import { pullProgress, type PullProgress } from "./pullProgress";
 import { queueEverything } from "./serverRestore";
 import type { SyncContext } from "./syncContext";
 
-/** For one sync: gives the function that fetches and stores the next page of the server's changes. */
-export function createPullPage(context: SyncContext): () => Promise<PullAnswer> {
+/**
+ * For one sync: gives the function that fetches and stores the next page of the server's changes.
+ * That page follows `since`, or else the stored cursor.
+ */
+export function createPullPage(context: SyncContext) {
   const { db, clock } = context;
   let pageAhead: Promise<PullAnswer> | null = null;
 
-  return async function pullPage() {
+  return async function pullPage(since?: string | null) {
     const before = await pullProgress.read(db);
-    const page = await (pageAhead ?? fetchPage(context, before));
+    const cursor = since ?? before.cursor;
+    const page = await (pageAhead ?? fetchPage(context, { ...before, cursor }));
     const progress = advance(before, page, clock.nowMs());
 
     // Tables first, so that no stored record ever names one that the phone lacks.

@@ -4,7 +4,13 @@ import {
   type MeasurementRow,
 } from "@/entities/measurement/model/measurementRow";
 import { isPurged } from "@/entities/measurement/model/purgedMeasurement";
-import { failureOf, pushRecords, type PushRecordsBodyItem, type PushResult } from "@/shared/api";
+import {
+  failureOf,
+  pushRecords,
+  type PushAnswer,
+  type PushRecordsBodyItem,
+  type PushResult,
+} from "@/shared/api";
 import type { Transaction } from "@/shared/storage";
 import { forLargeBody } from "../api/requests";
 import { dueRows, postpone, type QueueEntry } from "./queue";
@@ -20,17 +26,18 @@ interface SentBatch {
   restoresBefore: number;
 }
 
-/** Sends one batch of the records that are due, and resolves to whether there were any. */
-export async function pushBatch(context: SyncContext): Promise<boolean> {
+/** Sends one batch of the records that are due. Resolves to the answer, or to null if none are. */
+export async function pushBatch(context: SyncContext): Promise<PushAnswer | null> {
   const { db, http, clock } = context;
   const rows = await dueRows<MeasurementRow>(db, BATCH, clock.nowMs());
-  if (rows.length === 0) return false;
+  if (rows.length === 0) return null;
 
   const carrier = rows.length > SMALL_BATCH_SIZE ? forLargeBody(http) : http;
   const batch = { rows, restoresBefore: await serverRestores.read(db) };
   try {
-    const { results } = await pushRecords(rows.map(toRecord), carrier);
-    await storeResults(context, batch, results);
+    const answer = await pushRecords(rows.map(toRecord), carrier);
+    await storeResults(context, batch, answer.results);
+    return answer;
   } catch (error) {
     // A push that fails on the server counts as refusing each record. Offline, they stay pending.
     const { kind, message: reason } = failureOf(error);
@@ -40,7 +47,6 @@ export async function pushBatch(context: SyncContext): Promise<boolean> {
     }
     throw error;
   }
-  return true;
 }
 
 function storeResults({ db, clock }: SyncContext, batch: SentBatch, results: PushResult[]) {

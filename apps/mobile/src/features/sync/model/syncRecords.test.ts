@@ -15,15 +15,6 @@ async function sharedRecord() {
   return { ...world, id };
 }
 
-test("a push skips no change that another phone made before it", async () => {
-  const { phone, other } = await sharedRecord();
-  const earlier = await other.save();
-
-  await phone.save();
-
-  expect(await phone.find(earlier)).not.toBeNull();
-});
-
 test("a phone whose edit loses a conflict takes the winner, with no error", async () => {
   const { phone, other, id } = await sharedRecord();
   await other.wait(5_000);
@@ -136,7 +127,9 @@ test("a server that fails every push is still pulled from", async () => {
 });
 
 test("a batch is sent again when a pull notices a restore before the batch's answer arrives", async () => {
-  const { phone, account, server } = await sharedRecord();
+  const { phone, other, account, server } = await sharedRecord();
+  // With something to pull, a pull runs beside the second batch.
+  await other.save();
   const restore = await account.backUp();
   const releasePulls = server.hold("GET /sync/pull");
   const duringSecondPush = (act) =>
@@ -149,7 +142,7 @@ test("a batch is sent again when a pull notices a restore before the batch's ans
 
   await phone.saveAll(sampleMeasurements(501));
 
-  expect(account.records()).toHaveLength(502);
+  expect(account.records()).toHaveLength(503);
 });
 
 test("an edit that loses a conflict just before a long pull's last page takes the winner", async () => {

@@ -2,6 +2,7 @@ import { failureOf } from "@/shared/api";
 import { createPullPage } from "./pullPage";
 import { pullProgress } from "./pullProgress";
 import { pushBatch } from "./pushBatch";
+import { pushWhileUpToDate } from "./pushWhileUpToDate";
 import type { SyncContext } from "./syncContext";
 import { syncDefaults } from "./syncDefaults";
 
@@ -20,16 +21,17 @@ export async function syncRecords(context: SyncContext): Promise<void> {
     throw pushError;
   }
 
-  await pushBatch(context).catch(pullDespite);
+  let since = await pushWhileUpToDate(context).catch(pullDespite);
   let hasMore = true;
   while (hasMore) {
     // Side by side, so that the phone stores a page while the server stores the next batch.
     const pushing = pushBatch(context);
-    const pulling = pullPage();
+    const pulling = pullPage(since);
     await Promise.allSettled([pushing, pulling]);
 
-    const hasPushed = await pushing.catch(pullDespite);
+    const hasPushed = (await pushing.catch(pullDespite)) !== null;
     const page = await pulling;
+    since = page.cursor;
     await syncDefaults(context, page.defaults);
     // A push that lost a conflict is answered "ok", so a pull must follow to bring the winner.
     hasMore = hasPushed || page.hasMore || page.epochChanged;
