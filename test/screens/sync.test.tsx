@@ -63,6 +63,18 @@ test("a restore that is cut off says so", async () => {
   expect(await screen.findByText("Restore paused at 2 of 5")).toBeOnTheScreen();
 });
 
+test("a restore that has resumed no longer reads as paused", async () => {
+  account.push(sampleMeasurements(5));
+  beforeEachRequest(({ params }) => void (params.since && server.hold("")));
+  phone.network.setConnected(false);
+  await start();
+  await screen.findByText("Restore paused");
+
+  phone.network.setConnected(true);
+
+  expect(await screen.findByText("Restoring your measurements")).toBeOnTheScreen();
+});
+
 test("the pending banner gives a refused record's reason", async () => {
   await start([{ ...PALLET, freightClass: "50" }]);
 

@@ -1,5 +1,5 @@
 import { createStore } from "zustand";
-import { failureOf, type RequestFailure } from "@/shared/api";
+import { failureOf, type Http, type RequestFailure } from "@/shared/api";
 import { cancelledBy } from "../api/requests";
 import { cleanUpDaily } from "./cleanUp";
 import { downloads } from "./downloads";
@@ -27,6 +27,13 @@ export function createSync(services: SyncServices) {
   /** Why the last sync of records failed, or null. */
   const lastFailure = createStore<RequestFailure | null>(() => null);
 
+  // At the first answer and not at the end, or a long restore would read as paused throughout.
+  const clearFailureOnAnswer: Http = async (request) => {
+    const answer = await context.http(request);
+    lastFailure.setState(null, true);
+    return answer;
+  };
+
   const recordsJob = createJob(exchangeRecords, clock, signal);
   const uploadJob = createJob(() => transferSnapshots(uploads), clock, signal);
   const downloadJob = createJob(() => transferSnapshots(downloads), clock, signal);
@@ -35,12 +42,11 @@ export function createSync(services: SyncServices) {
 
   async function exchangeRecords(): Promise<number | null> {
     try {
-      await syncRecords(context);
+      await syncRecords({ ...context, http: clearFailureOnAnswer });
     } catch (error) {
       lastFailure.setState(failureOf(error), true);
       throw error;
     }
-    lastFailure.setState(null, true);
     void uploadJob.run();
     void downloadJob.run();
     return msUntilDue(db, "push", clock.nowMs());
