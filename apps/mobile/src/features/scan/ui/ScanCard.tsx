@@ -44,7 +44,7 @@ export function ScanCard({ children }: { children: ReactNode }) {
 
 const useStyles = stylesFor((colors) => ({
   card: { flexGrow: 1, paddingTop: space.sm, backgroundColor: colors.card },
-  tallCard: { minHeight: size.tile + 2 * size.target + space.sm },
+  tallCard: { minHeight: 2 * size.tile + size.target },
   head: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,10 +1,11 @@
 import { radius, space } from "@cubeslip/design-tokens";
 import { CONFIDENT, type Reading } from "@cubeslip/scan-geometry";
+import type { ComponentProps } from "react";
 import { View } from "react-native";
 import { formatConfidence } from "@/entities/measurement/model/captureWords";
 import { LOW_CONFIDENCE_WARNING } from "@/entities/measurement/model/labels";
 import { stylesFor } from "@/shared/theme";
-import { Icon, Text, useAnnouncement } from "@/shared/ui";
+import { Icon, MOST_BAR_TEXT_SCALE, Text, useAnnouncement } from "@/shared/ui";
 import type { Measured } from "../model/measureMarking";
 import { markingHint } from "../model/prompts";
 import { useShownReading } from "../model/useScan";
@@ -15,13 +16,13 @@ export function ScanVerdict({ held }: { held: Measured }) {
   useAnnouncement(held.refused);
   if (reading) return <Confidence reading={reading} />;
   return held.refused ? (
-    <Text role="alert" variant="detail" weight="medium" color="danger">
+    <VerdictText role="alert" variant="detail" weight="medium" color="danger">
       {held.refused}
-    </Text>
+    </VerdictText>
   ) : (
-    <Text variant="detail" color="secondary">
+    <VerdictText variant="detail" color="secondary">
       {markingHint(held.marking)}
-    </Text>
+    </VerdictText>
   );
 }
 
@@ -33,30 +34,35 @@ function Confidence({ reading: { confidence, advice } }: { reading: Reading }) {
       <View accessible>
         <View style={styles.row}>
           <Icon name="warning" color="warning" size="smallIcon" />
-          <Text variant="detail" weight="semibold" color="warning" style={styles.warning}>
+          <VerdictText variant="detail" weight="semibold" color="warning" style={styles.warning}>
             {LOW_CONFIDENCE_WARNING}
-          </Text>
-          <Text variant="detail" weight="semibold" color="warning">
+          </VerdictText>
+          <VerdictText variant="detail" weight="semibold" color="warning">
             {percent}
-          </Text>
+          </VerdictText>
         </View>
-        <Text variant="caption" color="secondary">
+        <VerdictText variant="caption" color="secondary">
           {advice}
-        </Text>
+        </VerdictText>
       </View>
     );
   }
   return (
     <View style={styles.row}>
       <Icon name="checkmark-circle" color="success" size="smallIcon" />
-      <Text variant="detail" weight="semibold" color="success">
+      <VerdictText variant="detail" weight="semibold" color="success">
         {percent} confidence
-      </Text>
+      </VerdictText>
       <View style={styles.track}>
         <View style={[styles.level, { width: percent }]} />
       </View>
     </View>
   );
+}
+
+/** It grows no further than the sizes do, so that a warning fits in the card's fixed room. */
+function VerdictText(props: ComponentProps<typeof Text>) {
+  return <Text maxFontSizeMultiplier={MOST_BAR_TEXT_SCALE} {...props} />;
 }
 
 const useStyles = stylesFor((colors) => ({
