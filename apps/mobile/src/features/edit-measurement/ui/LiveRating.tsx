@@ -11,14 +11,11 @@ import { View } from "react-native";
 import { isLowConfidence } from "@/entities/measurement/model/isLowConfidence";
 import { CLASS_LABEL } from "@/entities/measurement/model/labels";
 import { stylesFor } from "@/shared/theme";
-import { Text } from "@/shared/ui";
+import { MOST_BAR_TEXT_SCALE, Text } from "@/shared/ui";
 import { cubicFeetIn, loadIn } from "../model/readFields";
 import { scanClaims } from "../model/scanClaims";
 import type { FormFields } from "../model/useFields";
 import { whatIsMissing } from "../model/whatIsMissing";
-
-/** Any larger, and this strip and the keyboard would leave a small phone no room for a field. */
-const MAX_TEXT_SCALE = 1.3;
 
 /** The cube, density and class of what is typed so far, and what is still missing. */
 export function LiveRating({ form, table }: { form: FormFields; table: ClassTable }) {
@@ -73,7 +70,7 @@ function StripText(props: ComponentProps<typeof Text>) {
       variant="detail"
       weight="semibold"
       color="onSummary"
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={MOST_BAR_TEXT_SCALE}
       style={styles.text}
       {...props}
     />
