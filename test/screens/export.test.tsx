@@ -96,6 +96,19 @@ test("a finished export is listed", async () => {
   expect(await screen.findByText("2 rows · class 100")).toBeOnTheScreen();
 });
 
+test("an export whose share sheet did not open is not listed", async () => {
+  const phone = await openExport();
+  phone.sharing.shareFile.mockRejectedValueOnce(new Error("Another share is open"));
+  await press("Export XLSX");
+  await screen.findByText("The share sheet did not open");
+
+  await press("100");
+  await press("Export XLSX");
+
+  await screen.findByText("2 rows · class 100");
+  expect(screen.queryByText("3 rows · all classes")).toBeNull();
+});
+
 test("a double tap opens one share sheet", async () => {
   const phone = await openExport();
   const button = await screen.findByRole("button", { name: "Export XLSX", disabled: false });

@@ -26,6 +26,11 @@ export function ExportPage() {
   const filter = { search, classes, range: chosenRange(days, useToday()) };
   const { state, shareFiles, cancel, finish } = useFileSharing();
 
+  function startExport() {
+    const { make, record } = exportMatching(filter, crypto.randomUuid());
+    shareFiles(make, record);
+  }
+
   if (state.stage === "several") {
     return (
       <ScreenFrame
@@ -33,7 +38,7 @@ export function ExportPage() {
         title="Export"
         actionBar={<Button label="Done" kind="secondary" onPress={finish} />}
       >
-        <FileParts files={state.files} />
+        <FileParts {...state} />
       </ScreenFrame>
     );
   }
@@ -44,11 +49,7 @@ export function ExportPage() {
     ) : (
       <>
         <SharingFailure stage={state.stage} />
-        <ExportButton
-          filter={filter}
-          busy={state.stage === "sharing"}
-          onPress={() => shareFiles(exportMatching(filter, crypto.randomUuid()))}
-        />
+        <ExportButton filter={filter} busy={state.stage === "sharing"} onPress={startExport} />
       </>
     );
   return (

@@ -49,7 +49,7 @@ export function SharePanel({ subject, onClose }: Props) {
         <FileProgress label="Preparing" fractionDone={state.fractionDone} onCancel={cancel} />
       )}
       {state.stage === "several" ? (
-        <FileParts files={state.files} />
+        <FileParts {...state} />
       ) : (
         <>
           <ActionCard

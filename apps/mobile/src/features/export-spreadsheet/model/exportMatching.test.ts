@@ -18,10 +18,12 @@ function inJune(...days) {
   );
 }
 
-function exportFrom(storage, { filter, rowsPerWorkbook, ...watcher } = {}) {
-  const maker = exportMatching({ ...NO_FILTER, ...filter }, "job", rowsPerWorkbook);
+async function exportFrom(storage, { filter, rowsPerWorkbook, ...watcher } = {}) {
+  const { make, record } = exportMatching({ ...NO_FILTER, ...filter }, "job", rowsPerWorkbook);
   const { signal } = new AbortController();
-  return makeFiles(storage, maker, { signal, onProgress() {}, ...watcher });
+  const files = await makeFiles(storage, make, { signal, onProgress() {}, ...watcher });
+  await record(storage);
+  return files;
 }
 
 const columnOf = (file, heading) => shownRows(bytesOf(file)).map((row) => row[heading]);

@@ -5,13 +5,16 @@ import {
   type FileMaker,
 } from "@/entities/exported-file/model/makeFiles";
 import { useDevice } from "@/shared/device";
-import { useUserStorage } from "@/shared/storage";
+import { useUserStorage, type UserStorage } from "@/shared/storage";
 
 export type SharingState =
   | { stage: "idle" | "sharing" | "notMade" | "notShared" }
   | { stage: "making"; fractionDone: number }
   /** The share sheet takes one file at a time, so the person picks each of several. */
-  | { stage: "several"; files: ExportedFile[] };
+  | { stage: "several"; files: ExportedFile[]; onAllShared: () => void };
+
+/** Runs once every file has been through the share sheet. */
+type AfterSharing = (storage: UserStorage) => Promise<void>;
 
 /** Makes files and hands them to the share sheet. Leaving the screen cancels. */
 export function useFileSharing() {
@@ -40,19 +43,26 @@ export function useFileSharing() {
     }
   }
 
-  async function makeAndShare(make: FileMaker, signal: AbortSignal): Promise<SharingState> {
+  async function makeAndShare(
+    make: FileMaker,
+    signal: AbortSignal,
+    afterSharing?: AfterSharing,
+  ): Promise<SharingState> {
     const onProgress = (fractionDone: number) => setState({ stage: "making", fractionDone });
     onProgress(0);
     const files = await makeFiles(storage, make, { signal, onProgress });
     const [first] = files;
     if (!first || signal.aborted) return { stage: "idle" };
-    if (files.length > 1) return { stage: "several", files };
-    return openShareSheet(() => sharing.shareFile(first));
+    // By then the files have gone, so a failure must not be reported as theirs.
+    const onAllShared = () => void afterSharing?.(storage).catch(() => {});
+    if (files.length > 1) return { stage: "several", files, onAllShared };
+    return openShareSheet(() => sharing.shareFile(first).then(onAllShared));
   }
 
   return {
     state,
-    shareFiles: (make: FileMaker) => void runAlone((signal) => makeAndShare(make, signal)),
+    shareFiles: (make: FileMaker, afterSharing?: AfterSharing) =>
+      void runAlone((signal) => makeAndShare(make, signal, afterSharing)),
     shareText: (text: string) => void runAlone(() => openShareSheet(() => sharing.shareText(text))),
     cancel: () => running.current?.abort(),
     finish: () => setState({ stage: "idle" }),
