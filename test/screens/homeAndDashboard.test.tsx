@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Dimensions } from "react-native";
 import { measuredDaysAgo, setClock, untilListed } from "../phone/lists.ts";
 import { openTab, press, startSignedIn } from "../phone/runApp.tsx";
 import { testPhone } from "../phone/testPhone.tsx";
@@ -17,6 +17,10 @@ AppState.addEventListener.mockImplementation((_, listener) => {
 });
 
 beforeEach(() => setClock(new Date(2026, 5, 10, 12)));
+
+const usualWindow = Dimensions.get("window");
+const setTextSize = (fontScale) => Dimensions.set({ window: { ...usualWindow, fontScale } });
+beforeEach(() => setTextSize(1));
 
 function returnToAppAt(date) {
   setClock(date);
@@ -41,6 +45,18 @@ describe("Home", () => {
     expect(await screen.findByLabelText("Today: 2 measurements")).toBeVisible();
     expect(screen.getByLabelText("Total cube: 106.67 cu ft")).toBeVisible();
     expect(screen.getByLabelText("Total weight: 1,000 lb")).toBeVisible();
+  });
+
+  test.each([
+    [1, "Today"],
+    [2, "New measurement"],
+  ])("with text at %d times its size starts with %s", async (fontScale, words) => {
+    setTextSize(fontScale);
+    await startSignedIn();
+
+    const [first] = await screen.findAllByText(/^Today$|^New measurement$/);
+
+    expect(first).toHaveTextContent(words);
   });
 
   test("lists the last five", async () => {
