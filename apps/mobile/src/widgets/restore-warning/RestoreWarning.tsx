@@ -1,11 +1,9 @@
-import { pullProgress } from "@/features/sync/model/pullProgress";
-import { usePreference } from "@/shared/storage";
+import { useUnfinishedRestore } from "@/features/sync/model/useSync";
 import { Banner } from "@/shared/ui";
 
 /** Goes with totals and exports until the first restore is complete, also while it is paused. */
 export function RestoreWarning() {
-  const progress = usePreference(pullProgress).data;
-  if (!progress || progress.lastPulledAt !== null) return null;
+  if (!useUnfinishedRestore()) return null;
   return (
     <Banner
       tone="warning"

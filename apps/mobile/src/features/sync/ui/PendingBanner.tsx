@@ -1,9 +1,7 @@
 import { formatCount } from "@/shared/lib/counts";
-import { usePreference } from "@/shared/storage";
 import { Banner } from "@/shared/ui";
-import { pullProgress } from "../model/pullProgress";
 import { useSyncProblem } from "../model/syncProblem";
-import { usePendingCount, useSync, useSyncFailure } from "../model/useSync";
+import { usePendingCount, useSync, useSyncFailure, useUnfinishedRestore } from "../model/useSync";
 
 /** What is still to come to this phone and to leave it. Draws nothing when both are done. */
 export function PendingBanner() {
@@ -17,11 +15,11 @@ export function PendingBanner() {
 
 function RestoreNotice() {
   const { syncNow } = useSync();
-  const progress = usePreference(pullProgress).data;
+  const restore = useUnfinishedRestore();
   const failure = useSyncFailure();
-  if (!progress || progress.lastPulledAt !== null) return null;
+  if (!restore) return null;
 
-  const { received, remaining } = progress;
+  const { received, remaining } = restore;
   const soFar = `${formatCount(received)} of ${formatCount(received + remaining)}`;
   if (failure) {
     return (
