@@ -4,8 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { useColors } from "@/shared/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
+import { useIsLargeText } from "./textScale";
 
 interface Props {
+  /** Left out with large text, which needs the room. */
   icon?: IconName;
   illustration?: ReactNode;
   tone?: Tone;
@@ -18,10 +20,11 @@ interface Props {
 
 export function EmptyState({ icon, illustration, tone = "info", title, message, children }: Props) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.state}>
       {illustration}
-      {icon && (
+      {icon && !isLargeText && (
         <View style={[styles.emblem, { backgroundColor: colors[`${tone}Tint`] }]}>
           <Icon name={icon} color={tone} size="largeIcon" />
         </View>

@@ -1,6 +1,6 @@
 import { space } from "@cubeslip/design-tokens";
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, ScrollView, StyleSheet } from "react-native";
 import { useColors } from "@/shared/theme";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
@@ -29,17 +29,27 @@ export function LoadingState() {
   );
 }
 
+/** Scrolls by itself, since it also stands in for lists, forms and whole screens. */
 export function ErrorState({ onRetry }: { onRetry: () => unknown }) {
   return (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="danger"
-      title="Something went wrong"
-      message="This could not be shown. Your saved measurements are not affected."
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.failure}
     >
-      <Button label="Retry" kind="secondary" onPress={onRetry} />
-    </EmptyState>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title="Something went wrong"
+        message="This could not be shown. Your saved measurements are not affected."
+      >
+        <Button label="Retry" kind="secondary" onPress={onRetry} />
+      </EmptyState>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: space.xxl } });
+const styles = StyleSheet.create({
+  failure: { flexGrow: 1 },
+  spinner: { flexGrow: 1, padding: space.xxl },
+});
