@@ -172,3 +172,31 @@ describe("when the secure store cannot be read at the start", () => {
     expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
   });
 });
+
+test("an unknown link opens Sign-in when nobody is signed in", async () => {
+  startApp(phone, "/no/such/screen");
+
+  expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
+});
+
+test("an unknown link leaves an open form as it was", async () => {
+  await startSignedIn();
+  await press("Manual entry");
+  await fill({ Length: "48" });
+
+  await act(async () => router.navigate("/no/such/screen"));
+
+  expect(screen.getByLabelText("Length")).toHaveDisplayValue("48");
+});
+
+test("when the measurements cannot be opened at the start, Retry opens Home", async () => {
+  await startSignedIn({ phone, session: server.signIn(EMAIL) });
+  screen.unmount();
+  jest.spyOn(phone.sqlite, "open").mockRejectedValueOnce(new Error("The disk is full."));
+  startApp(phone);
+  await screen.findByText("Your measurements could not be opened");
+
+  await press("Retry");
+
+  expect(await findHome()).toBeOnTheScreen();
+});

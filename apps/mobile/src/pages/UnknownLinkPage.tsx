@@ -1,5 +1,5 @@
-import { Redirect } from "expo-router";
+import { StepAside } from "@/features/sign-in/ui/StepAside";
 
 export function UnknownLinkPage() {
-  return <Redirect href="/" />;
+  return <StepAside />;
 }

@@ -7,7 +7,8 @@ import {
   UserStorageContext,
   type UserStorage,
 } from "@/shared/storage";
-import { ErrorState, LoadingState } from "@/shared/ui";
+import { Button, EmptyState, LoadingState } from "@/shared/ui";
+import { ScreenFrame } from "@/widgets/screen-frame";
 
 type Opening = "opening" | "failed" | { storage: UserStorage; queries: QueryClient };
 
@@ -25,11 +26,31 @@ export function UserStorageProvider({ userId, children }: { userId: string; chil
     return () => void opened.then((storage) => storage?.close());
   }, [device, userId, attempt]);
 
+  function retry() {
+    setOpening("opening");
+    setAttempt(attempt + 1);
+  }
+
   if (opening === "opening") return <LoadingState />;
-  if (opening === "failed") return <ErrorState onRetry={() => setAttempt(attempt + 1)} />;
+  if (opening === "failed") return <NotOpened onRetry={retry} />;
   return (
     <UserStorageContext value={opening.storage}>
       <QueryClientProvider client={opening.queries}>{children}</QueryClientProvider>
     </UserStorageContext>
+  );
+}
+
+function NotOpened({ onRetry }: { onRetry: () => void }) {
+  return (
+    <ScreenFrame>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title="Your measurements could not be opened"
+        message="If this phone is short of storage, free some and try again."
+      >
+        <Button label="Retry" onPress={onRetry} />
+      </EmptyState>
+    </ScreenFrame>
   );
 }
