@@ -3,17 +3,15 @@ import { useStore } from "zustand";
 import { Banner, Button, Text, TextField } from "@/shared/ui";
 import { useSecondsUntil } from "../model/useSecondsUntil";
 import { useSignIn } from "../model/useSignIn";
+import { ProblemBanner } from "./ProblemBanner";
 
 export function CodeStep() {
   const { state, typeCode, submitCode, sendCode, changeEmail } = useSignIn();
-  const { email, code, fieldError, whyNotSent, resendAtMs, activity } = useStore(state);
+  const { email, code, fieldError, whyNotSent, resendAtMs, activity, problem } = useStore(state);
   const waitSeconds = useSecondsUntil(resendAtMs);
   const mustWait = waitSeconds > 0;
   return (
     <>
-      {mustWait && whyNotSent !== undefined && (
-        <Banner tone="info" title="Use your latest code" message={whyNotSent} />
-      )}
       <Text variant="detail" color="secondary">
         Enter the six-digit code that we sent to{" "}
         <Text variant="detail" weight="semibold">
@@ -32,7 +30,11 @@ export function CodeStep() {
         onChangeText={typeCode}
         onSubmitEditing={submitCode}
       />
+      <ProblemBanner problem={problem} />
       <Button label="Sign in" busy={activity === "checkingCode"} onPress={submitCode} />
+      {mustWait && whyNotSent !== undefined && (
+        <Banner tone="info" title="Use your latest code" message={whyNotSent} />
+      )}
       <View style={styles.ways}>
         <Button
           label="Change email"

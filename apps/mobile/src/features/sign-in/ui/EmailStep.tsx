@@ -1,10 +1,11 @@
 import { useStore } from "zustand";
 import { Button, TextField } from "@/shared/ui";
 import { useSignIn } from "../model/useSignIn";
+import { ProblemBanner } from "./ProblemBanner";
 
 export function EmailStep() {
   const { state, typeEmail, sendCode } = useSignIn();
-  const { email, fieldError, activity } = useStore(state);
+  const { email, fieldError, activity, problem, listingProblem } = useStore(state);
   return (
     <>
       <TextField
@@ -20,6 +21,7 @@ export function EmailStep() {
         onChangeText={typeEmail}
         onSubmitEditing={sendCode}
       />
+      <ProblemBanner problem={activity ? undefined : (problem ?? listingProblem)} />
       <Button label="Send code" busy={activity === "sendingCode"} onPress={sendCode} />
     </>
   );
