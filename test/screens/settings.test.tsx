@@ -64,6 +64,22 @@ test("defaults chosen offline reach the server when the connection returns", asy
   );
 });
 
+test("a default that could not be saved says so, and Retry saves it", async () => {
+  const { withStorage } = await openSettings();
+  const run = (sql) => withStorage(({ db }) => db.write([], (tx) => tx.run(sql)));
+  await screen.findByText("No connection. Sync resumes by itself.");
+  await run(
+    "CREATE TRIGGER diskFull BEFORE INSERT ON preferences BEGIN SELECT RAISE(FAIL, 'full'); END",
+  );
+  await press("166", "radio");
+  await screen.findByText("That change was not saved");
+  await run("DROP TRIGGER diskFull");
+
+  await press("Retry");
+
+  expect(await screen.findByRole("radio", { name: "166", checked: true })).toBeOnTheScreen();
+});
+
 describe("signing out", () => {
   test("sends what is pending first", async () => {
     await openSettings();

@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { View } from "react-native";
 import { useLiveSession } from "@/entities/session/model/useSession";
 import { useUserStorage } from "@/shared/storage";
 import { Button, EmptyState, LoadingState } from "@/shared/ui";
@@ -19,7 +20,19 @@ export function AccountErasure({ stopSync }: { stopSync: () => Promise<void> }) 
 
   useEffect(() => erase(), [erase]);
 
-  if (!isError) return <LoadingState />;
+  if (!isError) {
+    return (
+      <EmptyState
+        illustration={
+          <View>
+            <LoadingState />
+          </View>
+        }
+        title="Finishing the deletion…"
+        message="The account is deleted. Its measurements are being erased from this phone."
+      />
+    );
+  }
   return (
     <EmptyState
       icon="alert-circle-outline"

@@ -1,6 +1,11 @@
 import { useStoredQuery, type Reader } from "@/shared/storage";
 import { useSyncFailure } from "./useSync";
 
+export interface SyncProblem {
+  isOffline: boolean;
+  message: string;
+}
+
 /** The reason that the server gave for a record or a snapshot that it did not take. */
 async function readRefusal(db: Reader): Promise<string | null> {
   const [refused] = await db.all<{ syncError: string }>(
@@ -11,7 +16,7 @@ async function readRefusal(db: Reader): Promise<string | null> {
 }
 
 /** What is keeping records from syncing, in words for the person. Null when nothing is. */
-export function useSyncProblem(): { isOffline: boolean; message: string } | null {
+export function useSyncProblem(): SyncProblem | null {
   const failure = useSyncFailure();
   const refusal = useStoredQuery(["measurements", "refusal"], readRefusal).data;
 

@@ -3,10 +3,13 @@ import { formatCount } from "@/shared/lib/counts";
 import { formatInstant } from "@/shared/lib/days";
 import { usePreference } from "@/shared/storage";
 import { ActionRow, Banner, Card, CardRows, ValueRow } from "@/shared/ui";
-import { pullProgress } from "../model/pullProgress";
-import { useSyncProblem } from "../model/syncProblem";
+import { pullProgress, type PullProgress } from "../model/pullProgress";
+import { useSyncProblem, type SyncProblem } from "../model/syncProblem";
 import { usePendingCount, useSync } from "../model/useSync";
 
+const NOT_KNOWN = "–";
+
+/** Its rows hold their places, so that Sync now never moves under a finger. */
 export function SyncStatusCard() {
   const progress = usePreference(pullProgress).data;
   const pendingCount = usePendingCount();
@@ -15,29 +18,32 @@ export function SyncStatusCard() {
 
   return (
     <Card title="Sync">
-      {problem?.isOffline === true && (
-        <Banner tone="warning" icon="cloud-offline-outline" title={problem.message} />
-      )}
-      {problem?.isOffline === false && (
-        <Banner tone="danger" title="Not everything synced" message={problem.message} />
-      )}
       <CardRows>
-        {progress && (
-          <ValueRow
-            label="Last sync"
-            value={progress.lastPulledAt ? formatInstant(progress.lastPulledAt) : "Not yet"}
-          />
-        )}
-        {pendingCount !== undefined && (
-          <ValueRow label="Pending" value={formatCount(pendingCount)} />
-        )}
+        <ValueRow label="Last sync" value={progress ? lastSyncWords(progress) : NOT_KNOWN} />
+        <ValueRow
+          label="Pending"
+          value={pendingCount === undefined ? NOT_KNOWN : formatCount(pendingCount)}
+        />
         <ActionRow
           label="Sync now"
           icon="sync-outline"
           busy={syncing.isPending}
           onPress={syncing.mutate}
+          notice={problem && <SyncProblemBanner {...problem} />}
         />
       </CardRows>
     </Card>
+  );
+}
+
+function lastSyncWords({ lastPulledAt }: PullProgress): string {
+  return lastPulledAt ? formatInstant(lastPulledAt) : "Not yet";
+}
+
+function SyncProblemBanner({ isOffline, message }: SyncProblem) {
+  return isOffline ? (
+    <Banner tone="warning" icon="cloud-offline-outline" title={message} />
+  ) : (
+    <Banner tone="danger" title="Not everything synced" message={message} />
   );
 }

@@ -1,0 +1,38 @@
+import { space } from "@cubeslip/design-tokens";
+import { useMutation } from "@tanstack/react-query";
+import type { ComponentProps } from "react";
+import { StyleSheet, View } from "react-native";
+import { changeDefaults, type DefaultsChange } from "@/entities/user-defaults/model/userDefaults";
+import { useDatabase } from "@/shared/storage";
+import { Banner, SegmentsRow } from "@/shared/ui";
+
+type Props<Value extends string | number> = Omit<
+  ComponentProps<typeof SegmentsRow<Value>>,
+  "onChange"
+> & {
+  changeOf: (value: Value) => DefaultsChange;
+};
+
+/** Saves a choice as it is made, and shows a failure beside it. */
+export function DefaultRow<Value extends string | number>({ changeOf, ...row }: Props<Value>) {
+  const db = useDatabase();
+  const saving = useMutation({
+    mutationFn: (change: DefaultsChange) => changeDefaults(db, change, Date.now()),
+  });
+  return (
+    <>
+      <SegmentsRow {...row} onChange={(value) => saving.mutate(changeOf(value))} />
+      {saving.isError && (
+        <View style={styles.failure}>
+          <Banner
+            tone="danger"
+            title="That change was not saved"
+            action={{ label: "Retry", onPress: () => saving.mutate(saving.variables) }}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ failure: { padding: space.lg, paddingTop: 0 } });
