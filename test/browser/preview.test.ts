@@ -33,6 +33,15 @@ async function apiAs(email) {
     fetch(preview.server.url + path, { headers: { authorization: `Bearer ${accessToken}` } });
 }
 
+/** How much of an element is not clipped by the views around it, from 0 to 1. */
+const shareInView = (locator) =>
+  locator.evaluate(
+    (element) =>
+      new Promise((resolve) =>
+        new IntersectionObserver(([entry]) => resolve(entry.intersectionRatio)).observe(element),
+      ),
+  );
+
 test("a pallet goes from the camera to the server and into a spreadsheet", async () => {
   const page = await scanPalletAs("dock@example.com");
 
@@ -65,6 +74,20 @@ test("a pallet goes from the camera to the server and into a spreadsheet", async
   expect(utils.sheet_to_json(sheet)).toMatchObject([
     { Reference: "0012345678", "Height (in)": height, "Total weight (lb)": 900, Class: 70 },
   ]);
+});
+
+test("a warning under the picture shows whole, and neither moves it nor hides the chips", async () => {
+  const page = await preview.openPhone();
+  await page.setViewportSize({ width: 360, height: 640 });
+  await signInByEmail(page, preview.server, "small-phone@example.com");
+  await markPallet(page);
+  const picture = await page.getByTestId("still").boundingBox();
+
+  for (const name of [/^Scale/, "Phone height", "Done"]) await tap(page, name);
+
+  expect(await shareInView(page.getByText(/only a guess so far/))).toBe(1);
+  expect(await shareInView(page.getByRole("button", { name: "Not a box" }))).toBe(1);
+  expect(await page.getByTestId("still").boundingBox()).toEqual(picture);
 });
 
 test("a second phone gets the record and its snapshot on signing in", async () => {

@@ -147,6 +147,17 @@ test("Save & next confirms the save, and keeps only the reference and the units"
   expect(screen.getAllByRole("radio", { name: /cm|kg|Crate/, checked: true })).toHaveLength(3);
 });
 
+test("the confirmation stands in for the title, which then comes back", async () => {
+  await startManualEntry(PALLET);
+
+  await press("Save & next");
+  await screen.findByText("Saved as class 100");
+  expect(screen.queryByRole("heading", { name: "Manual entry" })).toBeNull();
+
+  await screen.findByRole("heading", { name: "Manual entry" });
+  expect(screen.queryByText("Saved as class 100")).toBeNull();
+});
+
 test("five pallets saved under a reference entered once are one shipment", async () => {
   await startManualEntry({ "Reference / PRO": "123-456789" });
 

@@ -60,8 +60,16 @@ test("the guide shows until the first scan, and again on request", async () => {
   await screen.findByRole("button", { name: "Tap the floor" });
   expect(guide()).toBeNull();
 
-  await press("Show the guide");
+  await press("How to scan");
   expect(guide()).toBeOnTheScreen();
+});
+
+test("a notice takes the guide's place, as the card has room for one", async () => {
+  await openScan(phoneWith("motion", { present: false }));
+
+  await screen.findByText("This phone has no motion sensors");
+
+  expect(screen.queryByText("3. Mark four corners")).toBeNull();
 });
 
 test("a phone that turns before the still arrives asks for a retake", async () => {

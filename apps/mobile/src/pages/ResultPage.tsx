@@ -9,8 +9,10 @@ import { withPhoto } from "@/features/edit-measurement/model/fieldEdits";
 import { tableOfDraft } from "@/features/edit-measurement/model/tableOfDraft";
 import { useDiscardGuard } from "@/features/edit-measurement/model/useDiscardGuard";
 import { useFields } from "@/features/edit-measurement/model/useFields";
+import { useSavedWords } from "@/features/edit-measurement/model/useSavedWords";
 import { MeasurementForm } from "@/features/edit-measurement/ui/MeasurementForm";
 import { SaveBar } from "@/features/edit-measurement/ui/SaveBar";
+import { SavedNotice } from "@/features/edit-measurement/ui/SavedNotice";
 import { BarcodeButton } from "@/features/read-barcode/ui/BarcodeButton";
 import { PhotoSheet } from "@/features/take-photo/ui/PhotoSheet";
 import { IconButton, Loaded } from "@/shared/ui";
@@ -22,6 +24,7 @@ export function ResultPage() {
   const form = useFields();
   const { data: tables, isError, refetch } = useClassTables();
   const [takingPhoto, setTakingPhoto] = useState(false);
+  const savedWords = useSavedWords();
   useDiscardGuard();
 
   const classTable = { data: tables && tableOfDraft(draft, tables), isError, refetch };
@@ -31,7 +34,7 @@ export function ResultPage() {
       // The form that follows "Save & next" starts afresh, at its top.
       key={draft.id}
       bare
-      title={titleOf(draft)}
+      title={savedWords ? <SavedNotice words={savedWords} /> : titleOf(draft)}
       trailing={
         <IconButton
           icon={draft.editOf ? "close" : "trash-outline"}

@@ -1,5 +1,7 @@
 import { router, Stack, useIsFocused } from "expo-router";
-import { useState } from "react";
+import type { ReactElement } from "react";
+import { useSavedWords } from "@/features/edit-measurement/model/useSavedWords";
+import { SavedNotice } from "@/features/edit-measurement/ui/SavedNotice";
 import type { Measured } from "@/features/scan/model/measureMarking";
 import { storedHabits } from "@/features/scan/model/scanHabits";
 import { useLiveCamera } from "@/features/scan/model/useLiveCamera";
@@ -12,6 +14,7 @@ import { MarkingActions } from "@/features/scan/ui/MarkingActions";
 import { MarkingCard } from "@/features/scan/ui/MarkingCard";
 import { MarkingPrompt } from "@/features/scan/ui/MarkingPrompt";
 import { MarkingView } from "@/features/scan/ui/MarkingView";
+import { ScanGuideButton } from "@/features/scan/ui/ScanGuide";
 import { ScanProvider } from "@/features/scan/ui/ScanProvider";
 import { CameraTroubleState, useCameraAccess } from "@/shared/camera";
 import { usePreference } from "@/shared/storage";
@@ -42,12 +45,14 @@ function CurrentStep({ isFirstScan }: { isFirstScan: boolean }) {
   const held = useScanState((state) => state.held);
   const { access, reportUnavailable } = useCameraAccess();
   const isFocused = useIsFocused();
+  const savedWords = useSavedWords();
+  const title = savedWords ? <SavedNotice words={savedWords} /> : "Scan";
   useMarksGuard();
 
   if (held) return <MarkingStep held={held} />;
   if (access === "denied" || access === "unavailable") {
     return (
-      <ScreenFrame title="Scan">
+      <ScreenFrame title={title}>
         <CameraTroubleState trouble={access} otherWay="You can also type the sizes in.">
           {manualEntry}
         </CameraTroubleState>
@@ -57,33 +62,32 @@ function CurrentStep({ isFirstScan }: { isFirstScan: boolean }) {
   // A covered screen stays mounted, and must let go of the camera and the sensors.
   if (access === "asking" || !isFocused) {
     return (
-      <ScreenFrame title="Scan" actionBar={manualEntry}>
+      <ScreenFrame title={title} actionBar={manualEntry}>
         <LoadingState />
       </ScreenFrame>
     );
   }
-  return <LiveStep isFirstScan={isFirstScan} onUnavailable={reportUnavailable} />;
+  return <LiveStep title={title} isFirstScan={isFirstScan} onUnavailable={reportUnavailable} />;
 }
 
-function LiveStep(props: { isFirstScan: boolean; onUnavailable: () => void }) {
+interface LiveStepProps {
+  title: string | ReactElement;
+  isFirstScan: boolean;
+  onUnavailable: () => void;
+}
+
+function LiveStep({ title, isFirstScan, onUnavailable }: LiveStepProps) {
   const live = useLiveCamera();
-  const [showsGuide, setShowsGuide] = useState(props.isFirstScan);
   return (
     <ScreenFrame
       bare
-      title="Scan"
-      trailing={
-        <IconButton
-          icon={showsGuide ? "help-circle" : "help-circle-outline"}
-          label={showsGuide ? "Hide the guide" : "Show the guide"}
-          onPress={() => setShowsGuide(!showsGuide)}
-        />
-      }
+      title={title}
+      trailing={<ScanGuideButton />}
       actionBar={<LiveActions live={live} onManualEntry={openForm} />}
     >
       <Stack.Screen options={{ gestureEnabled: true }} />
-      <LiveView live={live} onUnavailable={props.onUnavailable} />
-      <LiveCard live={live} showsGuide={showsGuide} />
+      <LiveView live={live} onUnavailable={onUnavailable} />
+      <LiveCard live={live} isFirstScan={isFirstScan} />
     </ScreenFrame>
   );
 }

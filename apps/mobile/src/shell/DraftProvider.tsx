@@ -4,7 +4,7 @@ import { newDraft, type Draft } from "@/entities/draft/model/draft";
 import { createDraftStore, storedDraft } from "@/entities/draft/model/draftStore";
 import { DraftContext } from "@/entities/draft/model/useDraft";
 import { storedDefaults } from "@/entities/user-defaults/model/userDefaults";
-import { SavedNotice } from "@/features/edit-measurement/ui/SavedNotice";
+import { SavedNoticeTimer } from "@/features/edit-measurement/ui/SavedNoticeTimer";
 import { useDraftLifetime } from "@/features/start-measurement/model/useDraftLifetime";
 import { useDevice } from "@/shared/device";
 import { useDatabase } from "@/shared/storage";
@@ -29,7 +29,7 @@ function Drafts({ first, children }: PropsWithChildren<{ first: Draft }>) {
   return (
     <DraftContext value={drafts}>
       {children}
-      <SavedNotice />
+      <SavedNoticeTimer />
     </DraftContext>
   );
 }

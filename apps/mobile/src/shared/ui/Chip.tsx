@@ -14,9 +14,11 @@ interface Props {
   icon?: IconName;
   /** Shares a row's whole width with its neighbours, so that more of them fit. */
   fillsRow?: boolean;
+  /** Shrinks the label where it would wrap, for a row whose height must not change. */
+  oneLine?: boolean;
 }
 
-export function Chip({ label, spokenLabel, selected, onPress, icon, fillsRow }: Props) {
+export function Chip({ label, spokenLabel, selected, onPress, icon, fillsRow, oneLine }: Props) {
   const styles = useStyles();
   const ink = selected ? "card" : "secondary";
   return (
@@ -33,7 +35,15 @@ export function Chip({ label, spokenLabel, selected, onPress, icon, fillsRow }: 
       ]}
     >
       {icon && <Icon name={icon} color={ink} size="smallIcon" />}
-      <Text variant="detail" weight="semibold" color={ink} centered style={styles.label}>
+      <Text
+        variant="detail"
+        weight="semibold"
+        color={ink}
+        centered
+        numberOfLines={oneLine ? 1 : undefined}
+        adjustsFontSizeToFit={oneLine}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { stylesFor } from "@/shared/theme";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { BarTextScaleContext } from "./textScale";
 
 interface Props {
   title: string;
@@ -36,18 +37,21 @@ export function Sheet({ title, onClose, children, footer }: Props) {
           onPress={() => onClose()}
           style={[styles.outside, { marginTop: insets.top }]}
         />
-        <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+        {/* A sheet has room for full-size text, even when it is opened from a bar. */}
+        <BarTextScaleContext value={null}>
+          <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
+            <View style={styles.header}>
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {footer !== undefined && <View style={[styles.content, styles.footer]}>{footer}</View>}
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-          {footer !== undefined && <View style={[styles.content, styles.footer]}>{footer}</View>}
-        </View>
+        </BarTextScaleContext>
       </KeyboardAvoidingView>
     </Modal>
   );

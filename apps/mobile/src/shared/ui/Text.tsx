@@ -5,8 +5,10 @@ import {
   type FontWeight,
   type TypeStep,
 } from "@cubeslip/design-tokens";
+import { useContext } from "react";
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 import { useColors } from "@/shared/theme";
+import { BarTextScaleContext } from "./textScale";
 
 /** iOS can more than triple text. Past double, a heading or a class would break mid-word. */
 const MOST_LARGE_TYPE_SCALE = 2;
@@ -27,13 +29,16 @@ export function Text({
   ...rest
 }: Props) {
   const colors = useColors();
+  const barScale = useContext(BarTextScaleContext);
   const isLargeType = typeScale[variant].fontSize > typeScale.body.fontSize;
   return (
     <NativeText
       maxFontSizeMultiplier={isLargeType ? MOST_LARGE_TYPE_SCALE : undefined}
+      allowFontScaling={barScale === null}
       {...rest}
       style={[
         steps[variant],
+        barScale !== null && scaledBy(barScale, variant),
         styles.tabular,
         centered && styles.centered,
         { color: colors[color] },
@@ -42,6 +47,12 @@ export function Text({
       ]}
     />
   );
+}
+
+/** Android's `maxFontSizeMultiplier` limits the letters, but lets the line's height grow on. */
+function scaledBy(scale: number, variant: TypeStep) {
+  const { fontSize, lineHeight } = typeScale[variant];
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }
 
 const steps = StyleSheet.create(typeScale);

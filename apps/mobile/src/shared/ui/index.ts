@@ -16,5 +16,5 @@ export { Sheet } from "./Sheet";
 export { SummaryCard } from "./SummaryCard";
 export { Text } from "./Text";
 export { TextField } from "./TextField";
-export { MOST_BAR_TEXT_SCALE, useIsLargeText } from "./textScale";
+export { BarTextLimit, useBarTextScale, useIsLargeText } from "./textScale";
 export { useAnnouncement } from "./useAnnouncement";

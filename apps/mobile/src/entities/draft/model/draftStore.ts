@@ -10,9 +10,10 @@ export interface DraftState {
   draft: Draft;
   /** Only an open draft changes. A closed one was saved or discarded, and its form is leaving. */
   phase: "open" | "saving" | "closed";
-  /** The record that "Save & next" stored just before this draft began. */
+  /** The record that "Save & next" stored just before this draft began, until it is confirmed. */
   previous: Measurement | null;
   begin(draft: Draft, previous?: Measurement): void;
+  forgetPrevious(): void;
   change(edit: (fields: DraftFields) => DraftFields): void;
   setPhase(phase: "open" | "saving"): void;
   /** Resolves once the stored copy is gone. */
@@ -31,6 +32,7 @@ export function createDraftStore(db: Database, first: Draft) {
     phase: "open",
     previous: null,
     begin: (draft, previous) => set({ draft, phase: "open", previous: previous ?? null }),
+    forgetPrevious: () => set({ previous: null }),
     change(edit) {
       const { draft, phase } = get();
       if (phase === "open") set({ draft: { ...draft, fields: edit(draft.fields) } });

@@ -11,7 +11,7 @@ import { View } from "react-native";
 import { isLowConfidence } from "@/entities/measurement/model/isLowConfidence";
 import { CLASS_LABEL } from "@/entities/measurement/model/labels";
 import { stylesFor } from "@/shared/theme";
-import { MOST_BAR_TEXT_SCALE, Text } from "@/shared/ui";
+import { BarTextLimit, Text } from "@/shared/ui";
 import { cubicFeetIn, loadIn } from "../model/readFields";
 import { scanClaims } from "../model/scanClaims";
 import type { FormFields } from "../model/useFields";
@@ -31,49 +31,44 @@ export function LiveRating({ form, table }: { form: FormFields; table: ClassTabl
     : doubt && `Could be ${doubt.freightClass}`;
   const missing = whatIsMissing(form.readings);
   return (
-    <View style={styles.strip}>
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <StripText variant="caption" weight="medium" color="summaryLabel">
-            {CLASS_LABEL}
-          </StripText>
-          {caution !== null && (
-            <StripText variant="caption" color="summaryWarning">
-              {caution}
+    <BarTextLimit>
+      <View style={styles.strip}>
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <StripText variant="caption" weight="medium" color="summaryLabel">
+              {CLASS_LABEL}
             </StripText>
-          )}
+            {caution !== null && (
+              <StripText variant="caption" color="summaryWarning">
+                {caution}
+              </StripText>
+            )}
+          </View>
+          <View style={styles.line}>
+            {cubicFeet !== null && <StripText>{formatCube(cubicFeet)}</StripText>}
+            {rating && <StripText>{formatDensity(rating.densityPcf)}</StripText>}
+            {missing !== null && <StripText color="summaryWarning">{missing}</StripText>}
+          </View>
         </View>
-        <View style={styles.line}>
-          {cubicFeet !== null && <StripText>{formatCube(cubicFeet)}</StripText>}
-          {rating && <StripText>{formatDensity(rating.densityPcf)}</StripText>}
-          {missing !== null && <StripText color="summaryWarning">{missing}</StripText>}
-        </View>
+        {rating && (
+          <StripText
+            aria-label={`${CLASS_LABEL}: ${rating.freightClass}`}
+            variant="display"
+            weight="bold"
+            color="summaryFigure"
+          >
+            {rating.freightClass}
+          </StripText>
+        )}
       </View>
-      {rating && (
-        <StripText
-          aria-label={`${CLASS_LABEL}: ${rating.freightClass}`}
-          variant="display"
-          weight="bold"
-          color="summaryFigure"
-        >
-          {rating.freightClass}
-        </StripText>
-      )}
-    </View>
+    </BarTextLimit>
   );
 }
 
 function StripText(props: ComponentProps<typeof Text>) {
   const styles = useStyles();
   return (
-    <Text
-      variant="detail"
-      weight="semibold"
-      color="onSummary"
-      maxFontSizeMultiplier={MOST_BAR_TEXT_SCALE}
-      style={styles.text}
-      {...props}
-    />
+    <Text variant="detail" weight="semibold" color="onSummary" style={styles.text} {...props} />
   );
 }
 

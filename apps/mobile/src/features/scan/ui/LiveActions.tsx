@@ -1,6 +1,6 @@
 import { space } from "@cubeslip/design-tokens";
 import { StyleSheet, View } from "react-native";
-import { Button, useIsLargeText } from "@/shared/ui";
+import { BarTextLimit, Button } from "@/shared/ui";
 import type { LiveCamera } from "../model/useLiveCamera";
 
 /** "Take picture" does what a tap on the floor does, within reach of a thumb. */
@@ -11,23 +11,22 @@ export function LiveActions({
   live: LiveCamera;
   onManualEntry: () => void;
 }) {
-  const hasRoomForTwo = !useIsLargeText();
   return (
-    <View style={styles.row}>
-      <Button label="Manual entry" kind="secondary" onPress={onManualEntry} style={styles.half} />
-      {hasRoomForTwo && (
+    <BarTextLimit>
+      <View style={styles.row}>
+        <Button label="Manual entry" kind="secondary" onPress={onManualEntry} style={styles.half} />
         <Button
           label="Take picture"
           disabled={!live.isReady || live.isTaking}
           onPress={live.holdPicture}
           style={styles.half}
         />
-      )}
-    </View>
+      </View>
+    </BarTextLimit>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: space.sm },
-  half: { flex: 1 },
+  half: { flex: 1, paddingHorizontal: space.xs },
 });

@@ -1,8 +1,10 @@
+import { StyleSheet } from "react-native";
 import { Banner, Button, Text } from "@/shared/ui";
 import { scaleHint } from "../model/prompts";
 import type { RetakeReason } from "../model/takeStill";
 import type { LiveCamera } from "../model/useLiveCamera";
 import { useScan, useScanState } from "../model/useScan";
+import { LiveSizes } from "./LiveSizes";
 import { ScanCard } from "./ScanCard";
 import { ScanGuide } from "./ScanGuide";
 
@@ -18,36 +20,53 @@ const RETAKE_NOTICES: Record<RetakeReason, { title: string; message: string }> =
   },
 };
 
-export function LiveCard({ live, showsGuide }: { live: LiveCamera; showsGuide: boolean }) {
-  const hint = useScanState(({ choice, phoneHeight }) => scaleHint(choice.kind, phoneHeight));
+interface Props {
+  live: LiveCamera;
+  isFirstScan: boolean;
+}
+
+export function LiveCard({ live, isFirstScan }: Props) {
   const isSecondPicture = useScanState((state) => state.first !== null);
-  const scan = useScan();
   return (
-    <ScanCard>
-      {live.retakeReason && <Banner tone="danger" {...RETAKE_NOTICES[live.retakeReason]} />}
-      {live.lacksSensors && (
-        <Banner
-          tone="warning"
-          title="This phone has no motion sensors"
-          message="Scan with wider margins, or use Manual entry."
-        />
-      )}
-      {isSecondPicture && (
-        <Button
-          label="Back to the first picture"
-          kind="quiet"
-          icon="arrow-undo-outline"
-          compact
-          onPress={scan.returnToFirstPicture}
-        />
-      )}
-      {showsGuide ? (
-        <ScanGuide />
-      ) : (
-        <Text variant="detail" color="secondary">
-          {hint}
-        </Text>
-      )}
+    <ScanCard besideScale={isSecondPicture ? <BackToFirstPicture /> : <LiveSizes />}>
+      <MostUsefulNote live={live} isFirstScan={isFirstScan} />
     </ScanCard>
   );
 }
+
+/** The card has room for one. */
+function MostUsefulNote({ live, isFirstScan }: Props) {
+  const hint = useScanState(({ choice, phoneHeight }) => scaleHint(choice.kind, phoneHeight));
+  if (live.retakeReason) return <Banner tone="danger" {...RETAKE_NOTICES[live.retakeReason]} />;
+  if (live.lacksSensors) {
+    return (
+      <Banner
+        tone="warning"
+        title="This phone has no motion sensors"
+        message="Scan with wider margins, or use Manual entry."
+      />
+    );
+  }
+  if (isFirstScan) return <ScanGuide />;
+  return (
+    <Text variant="detail" color="secondary">
+      {hint}
+    </Text>
+  );
+}
+
+function BackToFirstPicture() {
+  const { returnToFirstPicture } = useScan();
+  return (
+    <Button
+      label="First picture"
+      kind="secondary"
+      icon="arrow-undo-outline"
+      compact
+      onPress={returnToFirstPicture}
+      style={styles.back}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ back: { flex: 1 } });

@@ -3,7 +3,7 @@ import { floorGrid } from "@cubeslip/scan-geometry";
 import { StyleSheet, View } from "react-native";
 import { Defs, LinearGradient, Path, Stop, Svg } from "react-native-svg";
 import { useStore } from "zustand";
-import { Icon, MOST_BAR_TEXT_SCALE, Text, type IconName } from "@/shared/ui";
+import { BarTextLimit, Icon, Text, type IconName } from "@/shared/ui";
 import { gravityInView } from "../model/cameraAxes";
 import { coachingLine } from "../model/coaching";
 import type { PhoneVector } from "../model/motionLog";
@@ -18,8 +18,10 @@ export function LiveOverlay({ live, size }: { live: LiveCamera; size: ViewSize }
   return (
     <View style={styles.overlay}>
       {attitude && <FloorPlane down={attitude.down} size={size} />}
-      <Caption text={live.isTaking ? "Hold still…" : coachingLine(attitude, isSecondPicture)} />
-      {live.isReady && !live.isTaking && <Caption icon="locate" text="Tap the floor" />}
+      <BarTextLimit>
+        <Caption text={live.isTaking ? "Hold still…" : coachingLine(attitude, isSecondPicture)} />
+        {live.isReady && !live.isTaking && <Caption icon="locate" text="Tap the floor" />}
+      </BarTextLimit>
     </View>
   );
 }
@@ -44,13 +46,7 @@ function Caption({ text, icon }: { text: string; icon?: IconName }) {
   return (
     <View style={styles.caption}>
       {icon && <Icon name={icon} color="action" />}
-      <Text
-        weight="semibold"
-        color="onSummary"
-        centered
-        maxFontSizeMultiplier={MOST_BAR_TEXT_SCALE}
-        style={styles.words}
-      >
+      <Text weight="semibold" color="onSummary" centered style={styles.words}>
         {text}
       </Text>
     </View>

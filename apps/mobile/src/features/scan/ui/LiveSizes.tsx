@@ -3,7 +3,7 @@ import { formatLength, formatMargin, quantityFigure, SIDES, type Side } from "@c
 import type { Reading } from "@cubeslip/scan-geometry";
 import { StyleSheet, View } from "react-native";
 import { useDraftLengthUnit } from "@/entities/draft/model/useDraft";
-import { MOST_BAR_TEXT_SCALE, Text } from "@/shared/ui";
+import { Text } from "@/shared/ui";
 import { useShownReading } from "../model/useScan";
 
 const LETTERS: Record<Side, string> = { length: "L", width: "W", height: "H" };
@@ -28,7 +28,6 @@ function LiveSize({ side, reading }: { side: Side; reading?: Reading }) {
     <View accessible aria-label={`Scanned ${side}: ${spoken}`} style={styles.size}>
       <Text
         variant="title"
-        maxFontSizeMultiplier={MOST_BAR_TEXT_SCALE}
         color={reading ? "text" : "muted"}
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -46,7 +45,7 @@ function LiveSize({ side, reading }: { side: Side; reading?: Reading }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: "row", gap: space.xs },
+  row: { flex: 1, flexDirection: "row", gap: space.sm },
   // A long figure, such as 121.92, takes room from its neighbours.
-  size: { flexGrow: 1, flexShrink: 1, minWidth: size.largeTarget },
+  size: { flexGrow: 1, flexShrink: 1, minWidth: size.target },
 });

@@ -1,7 +1,7 @@
 import { radius, size, space } from "@cubeslip/design-tokens";
 import { Pressable, View } from "react-native";
 import { stylesFor } from "@/shared/theme";
-import { Button, Icon, MOST_BAR_TEXT_SCALE, Text, type IconName } from "@/shared/ui";
+import { BarTextLimit, Button, Icon, Text, type IconName } from "@/shared/ui";
 import { nextCorner } from "../model/grips";
 import { canSkip, hasPulledTop } from "../model/marking";
 import type { Measured } from "../model/measureMarking";
@@ -19,30 +19,32 @@ export function MarkingActions({ held, onCaptured }: { held: Measured; onCapture
   // Until its top is pulled, the box's height is only where it started.
   const isMeasured = enclosure ? hasPulledTop(marking) : fit !== undefined;
   return (
-    <View style={styles.row}>
-      <Tool label="Retake" icon="camera-outline" onPress={scan.retake} />
-      <Tool
-        label="Undo"
-        icon="arrow-undo-outline"
-        onPress={marking.steps.length > 0 ? scan.undo : undefined}
-      />
-      {enclosure ? (
+    <BarTextLimit>
+      <View style={styles.row}>
+        <Tool label="Retake" icon="camera-outline" onPress={scan.retake} />
         <Tool
-          label="2nd view"
-          icon="walk-outline"
-          onPress={hasPulledTop(marking) ? scan.startSecondPicture : undefined}
+          label="Undo"
+          icon="arrow-undo-outline"
+          onPress={marking.steps.length > 0 ? scan.undo : undefined}
         />
-      ) : (
-        <Tool label="Skip" icon="eye-off-outline" onPress={skip} />
-      )}
-      <Button
-        label="Capture"
-        disabled={!isMeasured}
-        busy={isFrozen}
-        onPress={capture}
-        style={styles.capture}
-      />
-    </View>
+        {enclosure ? (
+          <Tool
+            label="2nd view"
+            icon="walk-outline"
+            onPress={hasPulledTop(marking) ? scan.startSecondPicture : undefined}
+          />
+        ) : (
+          <Tool label="Skip" icon="eye-off-outline" onPress={skip} />
+        )}
+        <Button
+          label="Capture"
+          disabled={!isMeasured}
+          busy={isFrozen}
+          onPress={capture}
+          style={styles.capture}
+        />
+      </View>
+    </BarTextLimit>
   );
 }
 
@@ -59,12 +61,7 @@ function Tool({ label, icon, onPress }: { label: string; icon: IconName; onPress
       style={({ pressed }) => [styles.tool, pressed && styles.pressed, disabled && styles.disabled]}
     >
       <Icon name={icon} />
-      <Text
-        variant="caption"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MOST_BAR_TEXT_SCALE}
-      >
+      <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Pressable>

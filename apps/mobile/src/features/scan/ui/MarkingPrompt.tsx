@@ -1,7 +1,7 @@
 import { size, space, typeScale } from "@cubeslip/design-tokens";
 import { MARK_NAMES } from "@cubeslip/scan-geometry";
 import { StyleSheet, View } from "react-native";
-import { MOST_BAR_TEXT_SCALE, Text, useAnnouncement } from "@/shared/ui";
+import { BarTextLimit, Text, useAnnouncement, useBarTextScale } from "@/shared/ui";
 import { nextCorner } from "../model/grips";
 import { marksOf } from "../model/marking";
 import type { Measured } from "../model/measureMarking";
@@ -12,6 +12,7 @@ import { CornerDiagram } from "./BoxDiagram";
 export function MarkingPrompt({ held }: { held: Measured }) {
   const prompt = promptFor(held);
   const marks = marksOf(held.marking);
+  const lineHeight = typeScale.detail.lineHeight * useBarTextScale();
   useAnnouncement(prompt);
   return (
     <View style={styles.row}>
@@ -20,16 +21,17 @@ export function MarkingPrompt({ held }: { held: Measured }) {
         next={nextCorner(held)}
         sizePt={size.target}
       />
-      <Text
-        role="heading"
-        weight="semibold"
-        numberOfLines={2}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MOST_BAR_TEXT_SCALE}
-        style={styles.words}
-      >
-        {prompt}
-      </Text>
+      <BarTextLimit>
+        <Text
+          role="heading"
+          weight="semibold"
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          style={[styles.words, { lineHeight }]}
+        >
+          {prompt}
+        </Text>
+      </BarTextLimit>
     </View>
   );
 }
@@ -42,5 +44,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: space.sm,
   },
-  words: { flex: 1, lineHeight: typeScale.detail.lineHeight },
+  words: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Pressable, View } from "react-native";
 import { useDraftLengthUnit } from "@/entities/draft/model/useDraft";
 import { stylesFor } from "@/shared/theme";
-import { Icon, Text, useIsLargeText } from "@/shared/ui";
+import { Icon, Text } from "@/shared/ui";
 import { describeScale } from "../model/scaleChoice";
 import { useScanState } from "../model/useScan";
 import { ScaleSheet } from "./ScaleSheet";
@@ -15,7 +15,6 @@ export function ScaleButton() {
   const choice = useScanState((state) => state.choice);
   const phoneHeight = useScanState((state) => state.phoneHeight);
   const scale = describeScale(choice, phoneHeight, useDraftLengthUnit());
-  const hasOwnRow = useIsLargeText();
   return (
     <>
       <Pressable
@@ -24,15 +23,21 @@ export function ScaleButton() {
         onPress={() => setIsChoosing(true)}
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >
-        <View style={hasOwnRow && styles.inOneLine}>
-          <Text variant="caption" color="muted">
+        <View style={styles.nameRow}>
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.name}
+          >
             {scale.name}
           </Text>
-          <Text variant="detail" weight="bold" color="accent">
-            {scale.size}
-          </Text>
+          <Icon name="chevron-down" color="muted" size="smallIcon" />
         </View>
-        <Icon name="chevron-down" color="muted" size="smallIcon" />
+        <Text variant="detail" weight="bold" color="accent" numberOfLines={1} adjustsFontSizeToFit>
+          {scale.size}
+        </Text>
       </Pressable>
       {isChoosing && <ScaleSheet onClose={() => setIsChoosing(false)} />}
     </>
@@ -42,19 +47,20 @@ export function ScaleButton() {
 const useStyles = stylesFor((colors) => ({
   button: {
     minHeight: size.target,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.xs,
+    minWidth: size.tile,
+    // A long custom size must leave room for the three sizes beside it.
+    maxWidth: "35%",
+    justifyContent: "center",
     paddingHorizontal: space.sm,
     borderRadius: radius.control,
     backgroundColor: colors.inset,
   },
-  pressed: { backgroundColor: colors.pressed },
-  inOneLine: {
-    flex: 1,
+  nameRow: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    columnGap: space.sm,
+    justifyContent: "space-between",
+    gap: space.xs,
   },
+  name: { flexShrink: 1 },
+  pressed: { backgroundColor: colors.pressed },
 }));

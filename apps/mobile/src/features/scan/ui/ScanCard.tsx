@@ -1,64 +1,73 @@
-import { size, space } from "@cubeslip/design-tokens";
+import { size, space, typeScale } from "@cubeslip/design-tokens";
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { stylesFor } from "@/shared/theme";
-import { useIsLargeText } from "@/shared/ui";
-import { useScanState } from "../model/useScan";
-import { LiveSizes } from "./LiveSizes";
+import { BarTextLimit, useBarTextScale } from "@/shared/ui";
 import { ScaleButton } from "./ScaleButton";
 
+/** The fit's longest advice, laid out as one line of caption, with some to spare for wrapping. */
+const LONGEST_ADVICE_PT = 640;
+
+interface Props {
+  besideScale: ReactNode;
+  children: ReactNode;
+  /** One row of controls, which no notice can push out of view. */
+  controls?: ReactNode;
+}
+
 /**
- * The opaque card under the picture. The sizes are always in view; the rest scrolls where room is
- * short, so that a long notice never moves the picture under a finger.
+ * The opaque card under the picture. It always keeps room for the longest warning, so that none
+ * moves the picture under a finger.
  */
-export function ScanCard({ children }: { children: ReactNode }) {
+export function ScanCard({ besideScale, children, controls }: Props) {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
-  const isMarking = useScanState((state) => state.held !== null);
-  // Under the live view there are no sizes yet, and large text needs their room for notices.
-  const showsSizes = isMarking || !isLargeText;
+  const minHeight = useWarningHeightPt() + space.xs + size.target;
   return (
-    <View style={[styles.card, isLargeText && styles.tallCard]}>
-      {showsSizes && (
+    <BarTextLimit>
+      <View style={styles.card}>
         <View style={styles.head}>
-          <LiveSizes />
-          {!isLargeText && <ScaleButton />}
+          {besideScale}
+          <ScaleButton />
         </View>
-      )}
-      <View style={styles.rest}>
-        <ScrollView
-          persistentScrollbar
-          // The scale's sheet opens from in here, and its Done is tapped with the keyboard up.
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroller}
-          contentContainerStyle={styles.content}
-        >
-          {showsSizes && isLargeText && <ScaleButton />}
-          {children}
-          {!showsSizes && <ScaleButton />}
-        </ScrollView>
+        <View style={[styles.rest, { minHeight }]}>
+          <View style={styles.notices}>
+            <ScrollView
+              persistentScrollbar
+              alwaysBounceVertical={false}
+              style={styles.scroller}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          </View>
+          {controls}
+        </View>
       </View>
-    </View>
+    </BarTextLimit>
+  );
+}
+
+/** A warning is one line of title, and its advice. */
+function useWarningHeightPt(): number {
+  const textScale = useBarTextScale();
+  const linePt = useWindowDimensions().width - 2 * space.gutter;
+  const adviceLines = Math.ceil((LONGEST_ADVICE_PT * textScale) / linePt);
+  return Math.ceil(
+    (typeScale.detail.lineHeight + adviceLines * typeScale.caption.lineHeight) * textScale,
   );
 }
 
 const useStyles = stylesFor((colors) => ({
-  card: { flexGrow: 1, paddingTop: space.sm, backgroundColor: colors.card },
-  tallCard: { minHeight: 2 * size.tile + size.target },
-  head: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.sm,
-    paddingHorizontal: space.gutter,
-    paddingBottom: space.xs,
-  },
-  rest: { flexGrow: 1, minHeight: size.tile },
-  scroller: { position: "absolute", inset: 0 },
-  content: {
+  card: {
     flexGrow: 1,
-    justifyContent: "space-evenly",
     gap: space.xs,
     paddingHorizontal: space.gutter,
-    paddingBottom: space.xs,
+    paddingVertical: space.xs,
+    backgroundColor: colors.card,
   },
+  head: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  rest: { flexGrow: 1, gap: space.xs },
+  notices: { flexGrow: 1 },
+  scroller: { position: "absolute", inset: 0 },
+  content: { flexGrow: 1, justifyContent: "center" },
 }));

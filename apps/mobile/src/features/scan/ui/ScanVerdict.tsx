@@ -1,11 +1,10 @@
 import { radius, space } from "@cubeslip/design-tokens";
 import { CONFIDENT, type Reading } from "@cubeslip/scan-geometry";
-import type { ComponentProps } from "react";
 import { View } from "react-native";
 import { formatConfidence } from "@/entities/measurement/model/captureWords";
 import { LOW_CONFIDENCE_WARNING } from "@/entities/measurement/model/labels";
 import { stylesFor } from "@/shared/theme";
-import { Icon, MOST_BAR_TEXT_SCALE, Text, useAnnouncement } from "@/shared/ui";
+import { Icon, Text, useAnnouncement } from "@/shared/ui";
 import type { Measured } from "../model/measureMarking";
 import { markingHint } from "../model/prompts";
 import { useShownReading } from "../model/useScan";
@@ -15,14 +14,11 @@ export function ScanVerdict({ held }: { held: Measured }) {
   const reading = useShownReading();
   useAnnouncement(held.refused);
   if (reading) return <Confidence reading={reading} />;
-  return held.refused ? (
-    <VerdictText role="alert" variant="detail" weight="medium" color="danger">
-      {held.refused}
-    </VerdictText>
-  ) : (
-    <VerdictText variant="detail" color="secondary">
+  if (held.refused) return <Warning tone="danger" title="No sizes yet" advice={held.refused} />;
+  return (
+    <Text variant="detail" color="secondary">
       {markingHint(held.marking)}
-    </VerdictText>
+    </Text>
   );
 }
 
@@ -31,28 +27,15 @@ function Confidence({ reading: { confidence, advice } }: { reading: Reading }) {
   const percent = formatConfidence(confidence);
   if (confidence < CONFIDENT) {
     return (
-      <View accessible>
-        <View style={styles.row}>
-          <Icon name="warning" color="warning" size="smallIcon" />
-          <VerdictText variant="detail" weight="semibold" color="warning" style={styles.warning}>
-            {LOW_CONFIDENCE_WARNING}
-          </VerdictText>
-          <VerdictText variant="detail" weight="semibold" color="warning">
-            {percent}
-          </VerdictText>
-        </View>
-        <VerdictText variant="caption" color="secondary">
-          {advice}
-        </VerdictText>
-      </View>
+      <Warning tone="warning" title={LOW_CONFIDENCE_WARNING} figure={percent} advice={advice} />
     );
   }
   return (
     <View style={styles.row}>
       <Icon name="checkmark-circle" color="success" size="smallIcon" />
-      <VerdictText variant="detail" weight="semibold" color="success">
+      <Text variant="detail" weight="semibold" color="success">
         {percent} confidence
-      </VerdictText>
+      </Text>
       <View style={styles.track}>
         <View style={[styles.level, { width: percent }]} />
       </View>
@@ -60,14 +43,42 @@ function Confidence({ reading: { confidence, advice } }: { reading: Reading }) {
   );
 }
 
-/** It grows no further than the sizes do, so that a warning fits in the card's fixed room. */
-function VerdictText(props: ComponentProps<typeof Text>) {
-  return <Text maxFontSizeMultiplier={MOST_BAR_TEXT_SCALE} {...props} />;
+interface WarningProps {
+  tone: "warning" | "danger";
+  title: string;
+  figure?: string;
+  advice: Reading["advice"];
+}
+
+function Warning({ tone, title, figure, advice }: WarningProps) {
+  const styles = useStyles();
+  const isRefusal = tone === "danger";
+  return (
+    <View accessible role={isRefusal ? "alert" : undefined}>
+      <View style={styles.row}>
+        <Icon name={isRefusal ? "alert-circle" : "warning"} color={tone} size="smallIcon" />
+        <Text
+          variant="detail"
+          weight="semibold"
+          color={tone}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <Text variant="detail" weight="semibold" color={tone}>
+          {figure}
+        </Text>
+      </View>
+      <Text variant="caption">{advice}</Text>
+    </View>
+  );
 }
 
 const useStyles = stylesFor((colors) => ({
   row: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  warning: { flex: 1 },
+  title: { flex: 1 },
   track: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.disabled },
   level: { height: space.xs, borderRadius: radius.pill, backgroundColor: colors.success },
 }));
