@@ -31,7 +31,8 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
-    borderRadius: radius.pill,
+    // A pill on one line, and still clear of the words on two.
+    borderRadius: radius.summary,
   },
   label: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { stylesFor, useColors } from "@/shared/theme";
 import { Icon, type IconName } from "./Icon";
 import { Segments } from "./Segments";
 import { Text } from "./Text";
+import { useIsLargeText } from "./textScale";
 
 /** Holds the rows that end a titled card, and runs them to its edges. */
 export function CardRows({ children }: { children: ReactNode }) {
@@ -27,18 +28,18 @@ type SegmentsRowProps<Value extends string | number> = ComponentProps<typeof Seg
   hint?: string;
 };
 
-/** A pair of segments sits beside its label where it fits. More get a line of their own. */
+/** A pair of segments sits beside its label where it fits. More, or large ones, get a line of their own. */
 export function SegmentsRow<Value extends string | number>({
   hint,
   ...segments
 }: SegmentsRowProps<Value>) {
   const styles = useStyles();
-  const isPair = segments.options.length === 2;
+  const sitsBeside = !useIsLargeText() && segments.options.length === 2;
   return (
     <View style={[styles.row, styles.wrapping]}>
       <Text style={styles.words}>{segments.label}</Text>
-      <View style={!isPair && styles.wholeLine}>
-        <Segments {...segments} compact={isPair} />
+      <View style={!sitsBeside && styles.wholeLine}>
+        <Segments {...segments} compact={sitsBeside} />
       </View>
       {hint !== undefined && (
         <Text variant="caption" color="muted" style={styles.hint}>

@@ -1,7 +1,12 @@
 import { radius, size, space } from "@cubeslip/design-tokens";
 import { View } from "react-native";
 import { stylesFor } from "@/shared/theme";
+import { NumberText } from "./NumberText";
 import { Text } from "./Text";
+
+/** A longer figure is too wide for a narrow phone even at the usual text size. */
+const MOST_FIGURE_CHARACTERS = 10;
+const MOST_FIGURE_SCALE = 2;
 
 interface Props {
   label: string;
@@ -22,9 +27,13 @@ export function SummaryCard({ label, figure, suffix, tiles, footnote }: Props) {
           {label}
         </Text>
         <View style={styles.figure}>
-          <Text variant="figure" color="summaryFigure">
+          <NumberText
+            variant={figure.length > MOST_FIGURE_CHARACTERS ? "title" : "figure"}
+            color="summaryFigure"
+            maxFontSizeMultiplier={MOST_FIGURE_SCALE}
+          >
             {figure}
-          </Text>
+          </NumberText>
           {suffix !== undefined && (
             <Text weight="semibold" color="onSummary">
               {suffix}
@@ -43,9 +52,9 @@ export function SummaryCard({ label, figure, suffix, tiles, footnote }: Props) {
             <Text variant="caption" color="summaryLabel">
               {tile.label}
             </Text>
-            <Text weight="semibold" color="onSummary">
+            <NumberText variant="body" weight="semibold" color="onSummary">
               {tile.value}
-            </Text>
+            </NumberText>
           </View>
         ))}
       </View>

@@ -11,15 +11,16 @@ import {
 import type { StoredMeasurement } from "@/entities/measurement/model/measurementRow";
 import { SyncBadge } from "@/entities/measurement/ui/SyncBadge";
 import { useToday } from "@/shared/lib/useToday";
-import { Banner, SummaryCard, Text } from "@/shared/ui";
+import { Banner, SummaryCard, Text, useIsLargeText } from "@/shared/ui";
 
 /** Which measurement this is, its class, and anything that is wrong with it. */
 export function ReceiptHead({ measurement }: { measurement: StoredMeasurement }) {
   const { syncState, syncError } = measurement;
   const { title, sizes, load } = cardWords(measurement, useToday());
+  const separator = useIsLargeText() ? "\n" : " · ";
   return (
     <>
-      <View>
+      <View style={styles.head}>
         <View style={styles.titleRow}>
           <Text role="heading" variant="title" selectable style={styles.title}>
             {title}
@@ -29,7 +30,7 @@ export function ReceiptHead({ measurement }: { measurement: StoredMeasurement })
           </View>
         </View>
         <Text variant="detail" color="secondary">
-          {sizes} · {load}
+          {[sizes, load].join(separator)}
         </Text>
       </View>
       {syncState === "error" && (
@@ -55,6 +56,7 @@ export function ReceiptHead({ measurement }: { measurement: StoredMeasurement })
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
+  head: { gap: space.xs },
+  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
   title: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -7,7 +7,7 @@ import { isLowConfidence } from "@/entities/measurement/model/isLowConfidence";
 import { LOW_CONFIDENCE_WARNING } from "@/entities/measurement/model/labels";
 import { useToday } from "@/shared/lib/useToday";
 import { stylesFor } from "@/shared/theme";
-import { Badge, Card, Text } from "@/shared/ui";
+import { Badge, Card, Text, useIsLargeText } from "@/shared/ui";
 
 interface Props {
   measurement: Measurement;
@@ -17,6 +17,7 @@ interface Props {
 
 export function ShipmentUnit({ measurement, lineNumber }: Props) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { sizes, load, density } = cardWords(measurement, useToday());
   const freightClass = `Class ${measurement.freightClass}`;
   const doubt = isLowConfidence(measurement) && LOW_CONFIDENCE_WARNING;
@@ -33,14 +34,14 @@ export function ShipmentUnit({ measurement, lineNumber }: Props) {
             <Text weight="semibold" color="muted">
               {lineNumber}
             </Text>
-            <View style={styles.columns}>
-              <View style={styles.column}>
+            <View style={[styles.facts, !isLargeText && styles.row]}>
+              <View style={!isLargeText && styles.facts}>
                 <Text weight="semibold">{sizes}</Text>
                 <Text variant="detail" color="muted">
                   {load}
                 </Text>
               </View>
-              <View style={[styles.column, styles.rating]}>
+              <View style={!isLargeText && styles.rating}>
                 <Text weight="bold">{freightClass}</Text>
                 <Text variant="detail" color="muted">
                   {density}
@@ -59,7 +60,6 @@ const useStyles = stylesFor((colors) => ({
   card: { gap: space.sm, marginBottom: space.sm, paddingVertical: space.md },
   pressed: { backgroundColor: colors.pressed },
   row: { flexDirection: "row", gap: space.md },
-  columns: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: space.md },
-  column: { flexGrow: 1, flexShrink: 1 },
+  facts: { flex: 1 },
   rating: { alignItems: "flex-end" },
 }));
