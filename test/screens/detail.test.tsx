@@ -26,6 +26,13 @@ async function openShipment(measurements = fivePallets()) {
   return app;
 }
 
+async function openSlipParts() {
+  const app = await openShipment(Array.from({ length: 27 }, () => pallet()));
+  await press("Share");
+  await press(/^Measurement slips/);
+  return app;
+}
+
 describe("Measurement Detail", () => {
   test("a scan shows its margins, its confidence, the working and the standard", async () => {
     await openDetail([pallet(SCANNED)]);
@@ -60,6 +67,14 @@ describe("Measurement Detail", () => {
     const scaleLimitOf = (text) => screen.getByText(text).props.maxFontSizeMultiplier;
 
     expect(["92.5", "Do not stack"].map(scaleLimitOf)).toEqual([2, undefined]);
+  });
+
+  test("a number too long for a line at double size stops growing sooner", async () => {
+    await openDetail([pallet({ lengthIn: 600, widthIn: 600, heightIn: 600, pieces: 999 })]);
+
+    const [tile] = screen.getAllByText("124,875,000.00 cu ft");
+
+    expect(tile.props.maxFontSizeMultiplier).toBeLessThan(2);
   });
 
   test("an edit shows on coming back", async () => {
@@ -210,13 +225,22 @@ describe("a shipment", () => {
   });
 
   test("offers more slips than fit one file as parts, each shared on its own", async () => {
-    const { phone } = await openShipment(Array.from({ length: 27 }, () => pallet()));
-    await press("Share");
-    await press(/^Measurement slips/);
+    const { phone } = await openSlipParts();
 
     await press(/^Part 2 of 2/);
 
     await screen.findByText("Part 2 of 2 · opened");
     expect(String(await sharedFile(phone))).toContain("Line 27 of 27");
+  });
+
+  test("reports a part that was not shared right above that part", async () => {
+    const { phone } = await openSlipParts();
+    phone.sharing.shareFile.mockRejectedValueOnce(new Error("Another share is open"));
+
+    await press(/^Part 2 of 2/);
+
+    await screen.findByText("The share sheet did not open");
+    const [, second] = screen.getAllByText(/^Part \d|^The share sheet/);
+    expect(second).toHaveTextContent("The share sheet did not open");
   });
 });

@@ -13,7 +13,7 @@ import { SharingFailure } from "@/features/share-files/ui/SharingFailure";
 import { useDevice } from "@/shared/device";
 import { chosenRange, type DayChoice } from "@/shared/lib/dayChoice";
 import { useToday } from "@/shared/lib/useToday";
-import { Banner, Button, Card } from "@/shared/ui";
+import { Banner, BarTextLimit, Button, Card } from "@/shared/ui";
 import { RestoreWarning } from "@/widgets/restore-warning/RestoreWarning";
 import { ScreenFrame } from "@/widgets/screen-frame";
 
@@ -53,7 +53,7 @@ export function ExportPage() {
       </>
     );
   return (
-    <ScreenFrame title="Export" actionBar={actionBar}>
+    <ScreenFrame title="Export" actionBar={<BarTextLimit>{actionBar}</BarTextLimit>}>
       <RestoreWarning />
       {search !== "" && (
         <Banner

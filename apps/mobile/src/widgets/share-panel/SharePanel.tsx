@@ -15,7 +15,7 @@ import { SharingFailure } from "@/features/share-files/ui/SharingFailure";
 import { useDevice } from "@/shared/device";
 import { counted, nounFor } from "@/shared/lib/counts";
 import { dayOf } from "@/shared/lib/days";
-import { ActionCard, Sheet } from "@/shared/ui";
+import { ActionCard, BarTextLimit, Sheet, useIsLargeText } from "@/shared/ui";
 
 interface Props {
   subject: Measurement | Shipment;
@@ -30,6 +30,7 @@ interface Props {
 export function SharePanel({ subject, onClose }: Props) {
   const { sharing } = useDevice();
   const { state, shareFiles, shareText, cancel } = useFileSharing();
+  const isLargeText = useIsLargeText();
   const isShipment = "units" in subject;
   const units = isShipment ? subject.units : [subject];
   const nameWords = isShipment
@@ -42,12 +43,22 @@ export function SharePanel({ subject, onClose }: Props) {
     else shareText(billOfLadingText(shipment));
   }
 
+  const hasFailed = state.stage === "notMade" || state.stage === "notShared";
+  const status =
+    state.stage === "making" ? (
+      <FileProgress label="Preparing" fractionDone={state.fractionDone} onCancel={cancel} />
+    ) : (
+      hasFailed && <SharingFailure stage={state.stage} />
+    );
+  // Large text makes the choices scroll, and a status above them would be out of sight.
+  const footer = isLargeText && status ? <BarTextLimit>{status}</BarTextLimit> : undefined;
   return (
-    <Sheet title={isShipment ? "Share shipment" : "Share measurement"} onClose={onClose}>
-      <SharingFailure stage={state.stage} />
-      {state.stage === "making" && (
-        <FileProgress label="Preparing" fractionDone={state.fractionDone} onCancel={cancel} />
-      )}
+    <Sheet
+      footer={footer}
+      title={isShipment ? "Share shipment" : "Share measurement"}
+      onClose={onClose}
+    >
+      {!isLargeText && status}
       {state.stage === "several" ? (
         <FileParts {...state} />
       ) : (

@@ -17,6 +17,11 @@ export function RecentExports() {
           <Text variant="detail" color="secondary">
             {contentsOf(job)}
           </Text>
+          {job.search !== "" && (
+            <Text variant="detail" color="secondary">
+              Matching “{job.search}”
+            </Text>
+          )}
           <Text variant="caption" color="muted">
             Exported {formatInstant(job.createdAt)}
           </Text>
@@ -26,7 +31,7 @@ export function RecentExports() {
   );
 }
 
-function contentsOf({ rowCount, classFilter, search }: ExportJob): string {
+function contentsOf({ rowCount, classFilter }: ExportJob): string {
   const classes = classFilter.length === 0 ? "all classes" : `class ${classFilter.join(", ")}`;
-  return [counted(rowCount, "row"), classes, search && `“${search}”`].filter(Boolean).join(" · ");
+  return `${counted(rowCount, "row")} · ${classes}`;
 }

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import type { ExportedFile } from "@/entities/exported-file/model/makeFiles";
 import { useDevice } from "@/shared/device";
 import { counted } from "@/shared/lib/counts";
@@ -33,16 +33,18 @@ export function FileParts({ files, onAllShared }: Props) {
         title={title}
         message="This is too much for one file. Share each part in turn."
       />
-      {share.isError && <SharingFailure stage="notShared" />}
       {files.map((file, index) => (
-        <ActionCard
-          key={file.name}
-          icon={opened.includes(file) ? "checkmark-circle-outline" : "share-outline"}
-          title={`Part ${index + 1} of ${files.length}${opened.includes(file) ? " · opened" : ""}`}
-          detail={file.contents}
-          disabled={share.isPending}
-          onPress={() => share.mutate(file)}
-        />
+        <Fragment key={file.name}>
+          {/* At the part that was pressed, since the top of a long list is out of sight. */}
+          {share.isError && share.variables === file && <SharingFailure stage="notShared" />}
+          <ActionCard
+            icon={opened.includes(file) ? "checkmark-circle-outline" : "share-outline"}
+            title={`Part ${index + 1} of ${files.length}${opened.includes(file) ? " · opened" : ""}`}
+            detail={file.contents}
+            disabled={share.isPending}
+            onPress={() => share.mutate(file)}
+          />
+        </Fragment>
       ))}
     </>
   );
