@@ -1,22 +1,14 @@
 import { radius, space, stroke } from "@cubeslip/design-tokens";
-import type { HandlingUnit } from "@cubeslip/freight";
 import { router } from "expo-router";
 import { Pressable, View, type AccessibilityProps } from "react-native";
-import { SnapshotThumbnail } from "@/entities/snapshot/ui/SnapshotThumbnail";
 import { useToday } from "@/shared/lib/useToday";
 import { stylesFor } from "@/shared/theme";
-import { Badge, Text, type IconName } from "@/shared/ui";
+import { Badge, Text } from "@/shared/ui";
 import { cardWords } from "../model/cardWords";
 import { isLowConfidence } from "../model/isLowConfidence";
 import type { StoredMeasurement } from "../model/measurementRow";
+import { CardFacts } from "./CardFacts";
 import { SYNC_BADGES, SyncBadge } from "./SyncBadge";
-
-const UNIT_ICONS: Record<HandlingUnit, IconName> = {
-  pallet: "layers-outline",
-  crate: "archive-outline",
-  carton: "cube-outline",
-  other: "shapes-outline",
-};
 
 interface Props extends Pick<AccessibilityProps, "accessibilityActions" | "onAccessibilityAction"> {
   measurement: StoredMeasurement;
@@ -26,8 +18,9 @@ interface Props extends Pick<AccessibilityProps, "accessibilityActions" | "onAcc
 /** One measurement in a list. A tap opens its detail. */
 export function MeasurementCard({ measurement, ...pressable }: Props) {
   const styles = useStyles();
-  const { id, freightClass, handlingUnit, notes, snapshotRef, syncState } = measurement;
-  const { title, sizes, load, density, time } = cardWords(measurement, useToday());
+  const { id, freightClass, notes, syncState } = measurement;
+  const words = cardWords(measurement, useToday());
+  const { title, sizes, load, density, time } = words;
   const doubt = isLowConfidence(measurement) && "Low confidence";
   const spoken = [title, `class ${freightClass}`, doubt, density, sizes, load, time];
   return (
@@ -38,41 +31,15 @@ export function MeasurementCard({ measurement, ...pressable }: Props) {
       onPress={() => router.navigate(`/measurement/${id}`)}
       style={({ pressed }) => [styles.card, pressed && styles.pressed]}
     >
-      <View style={styles.main}>
-        <SnapshotThumbnail snapshotRef={snapshotRef} fallbackIcon={UNIT_ICONS[handlingUnit]} />
-        <View style={styles.facts}>
-          <View style={[styles.line, styles.onBaseline]}>
-            <Text weight="semibold" style={styles.lead}>
-              {title}
-            </Text>
-            <View style={[styles.freightClass, styles.onBaseline]}>
-              <Text variant="caption" color="muted">
-                Class
-              </Text>
-              <Text variant="title">{freightClass}</Text>
-            </View>
-          </View>
-          <View style={[styles.line, styles.onBaseline]}>
-            <Text variant="detail" color="secondary" style={styles.lead}>
-              {sizes}
-            </Text>
-            <Text variant="caption" color="muted">
-              {density}
-            </Text>
-          </View>
-          <Text variant="detail" color="secondary">
-            {load}
-          </Text>
-        </View>
-      </View>
+      <CardFacts measurement={measurement} words={words} />
       {doubt && <Badge label={doubt} tone="warning" icon="warning-outline" />}
       {notes !== "" && (
         <Text variant="detail" color="muted" numberOfLines={1}>
           {notes}
         </Text>
       )}
-      <View style={styles.line}>
-        <Text variant="caption" color="muted" style={styles.lead}>
+      <View style={styles.footer}>
+        <Text variant="caption" color="muted" style={styles.time}>
           {time}
         </Text>
         <SyncBadge state={syncState} />
@@ -91,11 +58,6 @@ const useStyles = stylesFor((colors) => ({
     backgroundColor: colors.card,
   },
   pressed: { backgroundColor: colors.pressed },
-  main: { flexDirection: "row", gap: space.md },
-  facts: { flex: 1, marginTop: -space.xs },
-  // With large text or a long reference, the right-hand part drops to a line of its own.
-  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
-  lead: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
-  onBaseline: { alignItems: "baseline" },
-  freightClass: { flexDirection: "row", gap: space.xs, marginLeft: "auto" },
+  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
+  time: { flexGrow: 1, flexShrink: 1 },
 }));

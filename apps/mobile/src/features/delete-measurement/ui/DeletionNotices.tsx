@@ -7,7 +7,7 @@ import { useDeletionStore } from "../model/useDeleteMeasurement";
 import { FloatingNotice } from "./FloatingNotice";
 
 /** High enough to leave the tab bar, or a screen's main action, within reach. */
-const CLEARANCE = size.tabBar + space.gutter;
+const CLEARANCE = size.tabBar + space.xxl;
 
 export function DeletionNotices() {
   const insets = useSafeAreaInsets();

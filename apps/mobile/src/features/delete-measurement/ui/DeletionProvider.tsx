@@ -1,5 +1,6 @@
 import { useEffect, useState, type PropsWithChildren } from "react";
 import { useDatabase } from "@/shared/storage";
+import { BarTextLimit } from "@/shared/ui";
 import { createDeletionStore } from "../model/deletionStore";
 import { DeletionContext } from "../model/useDeleteMeasurement";
 import { DeletionNotices } from "./DeletionNotices";
@@ -12,7 +13,9 @@ export function DeletionProvider({ children }: PropsWithChildren) {
   return (
     <DeletionContext value={deletions}>
       {children}
-      <DeletionNotices />
+      <BarTextLimit>
+        <DeletionNotices />
+      </BarTextLimit>
     </DeletionContext>
   );
 }

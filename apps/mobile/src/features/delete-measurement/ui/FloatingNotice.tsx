@@ -42,11 +42,8 @@ export function FloatingNotice({ icon, message, action, onDismiss }: Props) {
 }
 
 const useStyles = stylesFor((colors) => ({
-  // The buttons sit beside a short message and drop below a long one.
   notice: {
     flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "flex-end",
     padding: space.xs,
     borderRadius: radius.card,
     borderWidth: stroke.hairline,
@@ -54,8 +51,7 @@ const useStyles = stylesFor((colors) => ({
     backgroundColor: colors.summary,
   },
   words: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
-import { Button, Chip, Sheet, type IconName } from "@/shared/ui";
+import { BarTextLimit, Button, Chip, Sheet, type IconName } from "@/shared/ui";
 
 interface Props {
   icon: IconName;
@@ -22,7 +22,9 @@ export function ChipWithSheet({ title, children, ...chip }: Props) {
 
   return (
     <>
-      <Chip {...chip} onPress={open} />
+      <BarTextLimit>
+        <Chip {...chip} onPress={open} />
+      </BarTextLimit>
       {isOpen && (
         <Sheet title={title} onClose={close} footer={<Button label="Done" onPress={close} />}>
           {children}

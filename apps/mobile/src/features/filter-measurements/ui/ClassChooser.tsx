@@ -1,8 +1,8 @@
 import { space } from "@cubeslip/design-tokens";
 import { classesOf, compareClasses } from "@cubeslip/freight";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { useClassTables, type ClassTables } from "@/entities/class-table/model/classTables";
-import { Chip, Loaded } from "@/shared/ui";
+import { Chip, Loaded, useIsLargeText } from "@/shared/ui";
 
 interface Props {
   /** None stands for all classes. */
@@ -11,6 +11,11 @@ interface Props {
 }
 
 export function ClassChooser({ value, onChange }: Props) {
+  const columnCount = useIsLargeText() ? 3 : 4;
+  const cellOf = (span: number): ViewStyle => ({
+    minWidth: `${span * Math.floor(100 / columnCount)}%`,
+  });
+
   function toggle(freightClass: string) {
     const others = value.filter((other) => other !== freightClass);
     onChange(
@@ -22,12 +27,13 @@ export function ClassChooser({ value, onChange }: Props) {
     <Loaded query={useClassTables()}>
       {(tables) => (
         <View style={styles.grid}>
-          <View style={[styles.cell, styles.wideCell]}>
+          <View style={[styles.cell, cellOf(2)]}>
             <Chip label="All classes" selected={value.length === 0} onPress={() => onChange([])} />
           </View>
           {classesOfEveryVersion(tables).map((freightClass) => (
-            <View key={freightClass} style={styles.cell}>
+            <View key={freightClass} style={[styles.cell, cellOf(1)]}>
               <Chip
+                fillsRow
                 label={freightClass}
                 spokenLabel={`Class ${freightClass}`}
                 selected={value.includes(freightClass)}
@@ -48,6 +54,5 @@ function classesOfEveryVersion({ byVersion }: ClassTables): string[] {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -space.xs },
-  cell: { minWidth: "25%", padding: space.xs },
-  wideCell: { minWidth: "50%" },
+  cell: { padding: space.xs },
 });

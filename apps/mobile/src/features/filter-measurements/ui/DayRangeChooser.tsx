@@ -1,9 +1,10 @@
 import { space } from "@cubeslip/design-tokens";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { chosenRange, DAY_PRESETS, dayChoiceLabel, type DayChoice } from "@/shared/lib/dayChoice";
-import { lastDays } from "@/shared/lib/days";
+import { lastDays, type DayRange } from "@/shared/lib/days";
 import { useToday } from "@/shared/lib/useToday";
-import { Chip, ChipGroup } from "@/shared/ui";
+import { Chip, ChipGroup, useIsLargeText } from "@/shared/ui";
 import { RangeEnds } from "./RangeEnds";
 
 interface Props {
@@ -14,26 +15,39 @@ interface Props {
 export function DayRangeChooser({ value, onChange }: Props) {
   const today = useToday();
   const range = chosenRange(value, today);
+  const [picking, setPicking] = useState<keyof DayRange | null>(null);
+  // Large presets would keep the iOS calendar, which opens below them, out of sight.
+  const showsPresets = !useIsLargeText() || picking === null;
+
+  function choose(choice: DayChoice) {
+    setPicking(null);
+    onChange(choice);
+  }
+
   return (
     <View style={styles.chooser}>
-      <ChipGroup>
-        {DAY_PRESETS.map((preset) => (
+      {showsPresets && (
+        <ChipGroup>
+          {DAY_PRESETS.map((preset) => (
+            <Chip
+              key={preset}
+              fillsRow
+              label={dayChoiceLabel(preset)}
+              selected={preset === value}
+              onPress={() => choose(preset)}
+            />
+          ))}
           <Chip
-            key={preset}
             fillsRow
-            label={dayChoiceLabel(preset)}
-            selected={preset === value}
-            onPress={() => onChange(preset)}
+            label="Custom"
+            selected={typeof value !== "string"}
+            onPress={() => choose(range ?? lastDays(1, today))}
           />
-        ))}
-        <Chip
-          fillsRow
-          label="Custom"
-          selected={typeof value !== "string"}
-          onPress={() => onChange(range ?? lastDays(1, today))}
-        />
-      </ChipGroup>
-      {range && <RangeEnds range={range} onChange={onChange} />}
+        </ChipGroup>
+      )}
+      {range && (
+        <RangeEnds range={range} onChange={onChange} picking={picking} setPicking={setPicking} />
+      )}
     </View>
   );
 }

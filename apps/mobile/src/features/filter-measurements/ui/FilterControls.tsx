@@ -3,7 +3,7 @@ import { MAX_NOTES_LENGTH } from "@cubeslip/freight";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { dayChoiceLabel } from "@/shared/lib/dayChoice";
-import { ChipGroup, IconButton, TextField } from "@/shared/ui";
+import { ChipGroup, IconButton, TextField, useIsLargeText } from "@/shared/ui";
 import type { FilterChoices } from "../model/useFilterChoices";
 import { ChipWithSheet } from "./ChipWithSheet";
 import { ClassChooser } from "./ClassChooser";
@@ -19,12 +19,14 @@ interface Props {
 }
 
 export function FilterControls({ choices, onChange, searchShortcut }: Props) {
+  // With large text, a PRO number needs the icon's room.
+  const searchIcon = useIsLargeText() ? undefined : "search-outline";
   return (
     <View style={styles.controls}>
       <TextField
         label="Search"
         labelHidden
-        icon="search-outline"
+        icon={searchIcon}
         placeholder="PRO or notes"
         value={choices.search}
         onChangeText={(search) => onChange({ search })}

@@ -1,5 +1,4 @@
 import { radius, size, space, stroke } from "@cubeslip/design-tokens";
-import { useState } from "react";
 import { Pressable, View } from "react-native";
 import { useDevice } from "@/shared/device";
 import { dateOf, dayOf, formatDay, type DayRange } from "@/shared/lib/days";
@@ -13,13 +12,15 @@ const END_LABELS = { from: "From", to: "To" };
 interface Props {
   range: DayRange;
   onChange: (range: DayRange) => void;
+  /** The end whose calendar is open. */
+  picking: keyof DayRange | null;
+  setPicking: (end: keyof DayRange | null) => void;
 }
 
 /** A range's first and last day. Each opens the phone's own calendar. */
-export function RangeEnds({ range, onChange }: Props) {
+export function RangeEnds({ range, onChange, picking, setPicking }: Props) {
   const styles = useStyles();
   const { DatePicker } = useDevice().dialogs;
-  const [picking, setPicking] = useState<keyof DayRange | null>(null);
   return (
     <>
       <View style={styles.ends}>
