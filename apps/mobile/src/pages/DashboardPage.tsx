@@ -5,7 +5,7 @@ import { RisingCartons } from "@/features/dashboard/ui/RisingCartons";
 import { TrendCards } from "@/features/dashboard/ui/TrendCards";
 import { useStartMeasurement } from "@/features/start-measurement/model/useStartMeasurement";
 import { useIsRestoring } from "@/features/sync/model/useSync";
-import { Button, EmptyState, Loaded, Segments } from "@/shared/ui";
+import { BarTextLimit, Button, EmptyState, Loaded, Segments } from "@/shared/ui";
 import { RestoreWarning } from "@/widgets/restore-warning/RestoreWarning";
 import { ScreenFrame } from "@/widgets/screen-frame";
 
@@ -16,13 +16,15 @@ export function DashboardPage() {
   const query = useTrends(dayCount);
   return (
     <ScreenFrame title="Dashboard" inTab>
-      <Segments
-        label="Period"
-        options={PERIOD_DAYS}
-        value={dayCount}
-        onChange={setDayCount}
-        labelOf={(days) => `${days} days`}
-      />
+      <BarTextLimit>
+        <Segments
+          label="Period"
+          options={PERIOD_DAYS}
+          value={dayCount}
+          onChange={setDayCount}
+          labelOf={(days) => `${days} days`}
+        />
+      </BarTextLimit>
       <RestoreWarning />
       <Loaded query={query}>
         {(trends) =>

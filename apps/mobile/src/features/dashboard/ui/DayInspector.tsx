@@ -5,7 +5,7 @@ import type { DayTotals } from "@/entities/measurement/model/measurementTotals";
 import { formatRelativeDay, type Day } from "@/shared/lib/days";
 import { useToday } from "@/shared/lib/useToday";
 import { stylesFor } from "@/shared/theme";
-import { Card, Text } from "@/shared/ui";
+import { Card, Text, useIsLargeText } from "@/shared/ui";
 import { DAILY_FIGURES, dailySummary, type DailyFigure } from "../model/chartWords";
 
 const DOT_SIZE = space.md;
@@ -22,6 +22,8 @@ interface Props {
 export function DayInspector({ days, figure, plot, children }: Props) {
   const styles = useStyles();
   const today = useToday();
+  // Left to wrap, large text would take one line or two and move the chart between taps.
+  const separator = useIsLargeText() ? "\n" : " ";
   const [touchedDay, setTouchedDay] = useState<Day>();
   const { title, say } = DAILY_FIGURES[figure];
   const shown = days.find(({ day }) => day === touchedDay) ?? days.at(-1);
@@ -37,7 +39,7 @@ export function DayInspector({ days, figure, plot, children }: Props) {
   return (
     <Card title={title} style={styles.card}>
       <Text variant="detail" color="muted">
-        {formatRelativeDay(shown.day, today)}:{" "}
+        {formatRelativeDay(shown.day, today)}:{separator}
         <Text variant="detail" weight="semibold">
           {say(shown[figure])}
         </Text>
