@@ -1,4 +1,5 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { measurementOf, sampleMeasurements } from "../../dev/sampleMeasurements.ts";
 import { findCard, measuredDaysAgo, setClock, untilListed } from "../phone/lists.ts";
 import { fill, openTab, press, startSignedIn } from "../phone/runApp.tsx";
@@ -64,6 +65,17 @@ test("a custom range takes its days from the phone's calendar", async () => {
   await press("Done");
 
   await untilListed(["123-456789", "Heavy"]);
+});
+
+test("with large text, the presets make way for the calendar", async () => {
+  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 2 } });
+  await openHistory();
+  await press("All dates");
+  await press("Custom");
+
+  await press("From Jun 10, 2026");
+
+  expect(screen.queryByText("Last month")).toBeNull();
 });
 
 test("a search with no match offers a way back to the whole list", async () => {
