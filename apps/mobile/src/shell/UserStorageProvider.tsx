@@ -7,7 +7,7 @@ import {
   UserStorageContext,
   type UserStorage,
 } from "@/shared/storage";
-import { Button, EmptyState, LoadingState } from "@/shared/ui";
+import { ErrorState, LoadingState } from "@/shared/ui";
 import { ScreenFrame } from "@/widgets/screen-frame";
 
 type Opening = "opening" | "failed" | { storage: UserStorage; queries: QueryClient };
@@ -32,25 +32,20 @@ export function UserStorageProvider({ userId, children }: { userId: string; chil
   }
 
   if (opening === "opening") return <LoadingState />;
-  if (opening === "failed") return <NotOpened onRetry={retry} />;
+  if (opening === "failed") {
+    return (
+      <ScreenFrame>
+        <ErrorState
+          title="Your measurements could not be opened"
+          message="If this phone is short of storage, free some and try again."
+          onRetry={retry}
+        />
+      </ScreenFrame>
+    );
+  }
   return (
     <UserStorageContext value={opening.storage}>
       <QueryClientProvider client={opening.queries}>{children}</QueryClientProvider>
     </UserStorageContext>
-  );
-}
-
-function NotOpened({ onRetry }: { onRetry: () => void }) {
-  return (
-    <ScreenFrame>
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title="Your measurements could not be opened"
-        message="If this phone is short of storage, free some and try again."
-      >
-        <Button label="Retry" onPress={onRetry} />
-      </EmptyState>
-    </ScreenFrame>
   );
 }

@@ -29,20 +29,25 @@ export function LoadingState() {
   );
 }
 
+interface ErrorStateProps {
+  title?: string;
+  message?: string;
+  onRetry: () => unknown;
+}
+
 /** Scrolls by itself, since it also stands in for lists, forms and whole screens. */
-export function ErrorState({ onRetry }: { onRetry: () => unknown }) {
+export function ErrorState({
+  title = "Something went wrong",
+  message = "This could not be shown. Your saved measurements are not affected.",
+  onRetry,
+}: ErrorStateProps) {
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.failure}
     >
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title="Something went wrong"
-        message="This could not be shown. Your saved measurements are not affected."
-      >
+      <EmptyState icon="alert-circle-outline" tone="danger" title={title} message={message}>
         <Button label="Retry" kind="secondary" onPress={onRetry} />
       </EmptyState>
     </ScrollView>

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import { useLiveSession } from "@/entities/session/model/useSession";
 import { useUserStorage } from "@/shared/storage";
-import { Button, EmptyState, LoadingState } from "@/shared/ui";
+import { EmptyState, ErrorState, LoadingState } from "@/shared/ui";
 
 /** Erases this phone's copy of a deleted account, and then ends its session. */
 export function AccountErasure({ stopSync }: { stopSync: () => Promise<void> }) {
@@ -34,13 +34,10 @@ export function AccountErasure({ stopSync }: { stopSync: () => Promise<void> }) 
     );
   }
   return (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="danger"
+    <ErrorState
       title="This phone still holds a copy"
       message="The account is deleted, but its measurements could not be erased from this phone."
-    >
-      <Button label="Retry" onPress={erase} />
-    </EmptyState>
+      onRetry={erase}
+    />
   );
 }
