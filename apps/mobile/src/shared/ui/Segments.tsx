@@ -2,6 +2,7 @@ import { radius, size, space, stroke } from "@cubeslip/design-tokens";
 import { Pressable, View } from "react-native";
 import { stylesFor } from "@/shared/theme";
 import { Text } from "./Text";
+import { useIsLargeText } from "./textScale";
 
 interface Props<Value> {
   /** Names the choice for a screen reader. */
@@ -17,6 +18,7 @@ interface Props<Value> {
 export function Segments<Value extends string | number>(props: Props<Value>) {
   const { label, options, value, onChange, labelOf = String, compact } = props;
   const styles = useStyles();
+  const isTwoByTwo = useIsLargeText() && options.length === 4;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -27,7 +29,7 @@ export function Segments<Value extends string | number>(props: Props<Value>) {
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option)}
-            style={[styles.target, !compact && styles.growing]}
+            style={[styles.target, !compact && styles.growing, isTwoByTwo && styles.half]}
           >
             {({ pressed }) => (
               <View style={[styles.segment, chosen && styles.thumb, pressed && styles.pressed]}>
@@ -62,6 +64,7 @@ const useStyles = stylesFor((colors) => ({
     padding: space.xs,
   },
   growing: { flexGrow: 1 },
+  half: { minWidth: "50%" },
   segment: {
     flexGrow: 1,
     justifyContent: "center",

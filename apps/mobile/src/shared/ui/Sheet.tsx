@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { stylesFor } from "@/shared/theme";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
-import { BarTextScaleContext } from "./textScale";
+import { BarTextLimit, BarTextScaleContext } from "./textScale";
 
 interface Props {
   title: string;
@@ -41,9 +41,11 @@ export function Sheet({ title, onClose, children, footer }: Props) {
         <BarTextScaleContext value={null}>
           <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
             <View style={styles.header}>
-              <Text role="heading" variant="heading" style={styles.title}>
-                {title}
-              </Text>
+              <BarTextLimit>
+                <Text role="heading" variant="heading" style={styles.title}>
+                  {title}
+                </Text>
+              </BarTextLimit>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -2,7 +2,7 @@ import { size, space } from "@cubeslip/design-tokens";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { IconButton, Text } from "@/shared/ui";
+import { BarTextLimit, IconButton, Text } from "@/shared/ui";
 
 export interface TopBarProps {
   /** The screen's name, or a view to stand in its place. */
@@ -21,13 +21,15 @@ export function TopBar({ title, inTab, leading, trailing }: TopBarProps) {
       <View style={styles.side}>
         {inTab ? leading : <IconButton icon="chevron-back" label="Back" onPress={router.back} />}
       </View>
-      {typeof title === "string" ? (
-        <Text role="heading" variant="heading" centered style={styles.title}>
-          {title}
-        </Text>
-      ) : (
-        title
-      )}
+      <BarTextLimit>
+        {typeof title === "string" ? (
+          <Text role="heading" variant="heading" centered style={styles.title}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+      </BarTextLimit>
       <View style={styles.side}>{trailing}</View>
     </View>
   );

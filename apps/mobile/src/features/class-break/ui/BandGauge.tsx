@@ -2,11 +2,12 @@ import { radius, size, space, stroke } from "@cubeslip/design-tokens";
 import { formatDensity, type ClassTable, type RoomToBreaks } from "@cubeslip/freight";
 import { View } from "react-native";
 import { stylesFor } from "@/shared/theme";
-import { Text } from "@/shared/ui";
+import { Text, useIsLargeText } from "@/shared/ui";
 
 /** The density as a needle in its class's band, between the dearer class and the cheaper one. */
 export function BandGauge({ room, table }: { room: RoomToBreaks; table: ClassTable }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { band, densityPcf, position } = room;
   const dearer = table.bands.find(({ maxPcf }) => maxPcf === band.minPcf);
   const cheaper = table.bands.find(({ minPcf }) => minPcf === band.maxPcf);
@@ -30,7 +31,7 @@ export function BandGauge({ room, table }: { room: RoomToBreaks; table: ClassTab
           )}
         </View>
         <Text variant="caption" weight="semibold" centered style={styles.ownLabel}>
-          Class {band.freightClass}: {span}
+          {`Class ${band.freightClass}:${isLargeText ? "\n" : " "}${span}`}
         </Text>
       </View>
       {cheaper && <NeighbourBand freightClass={cheaper.freightClass} />}

@@ -1,20 +1,18 @@
 import { radius, size, space, stroke } from "@cubeslip/design-tokens";
 import { View } from "react-native";
 import { stylesFor } from "@/shared/theme";
-import { BarTextLimit, Icon, Text } from "@/shared/ui";
+import { Icon, Text } from "@/shared/ui";
 
 /** Stands in a top bar in place of its title, and is no taller, so that nothing below moves. */
 export function SavedNotice({ words }: { words: string }) {
   const styles = useStyles();
   return (
-    <BarTextLimit>
-      <View style={styles.notice}>
-        <Icon name="checkmark-circle-outline" color="success" />
-        <Text variant="detail" weight="semibold" color="success" style={styles.words}>
-          {words}
-        </Text>
-      </View>
-    </BarTextLimit>
+    <View style={styles.notice}>
+      <Icon name="checkmark-circle-outline" color="success" />
+      <Text variant="detail" weight="semibold" color="success" style={styles.words}>
+        {words}
+      </Text>
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import { size, space, typeScale } from "@cubeslip/design-tokens";
 import { MARK_NAMES } from "@cubeslip/scan-geometry";
 import { StyleSheet, View } from "react-native";
-import { BarTextLimit, Text, useAnnouncement, useBarTextScale } from "@/shared/ui";
+import { Text, useAnnouncement, useBarTextScale } from "@/shared/ui";
 import { nextCorner } from "../model/grips";
 import { marksOf } from "../model/marking";
 import type { Measured } from "../model/measureMarking";
@@ -21,17 +21,15 @@ export function MarkingPrompt({ held }: { held: Measured }) {
         next={nextCorner(held)}
         sizePt={size.target}
       />
-      <BarTextLimit>
-        <Text
-          role="heading"
-          weight="semibold"
-          numberOfLines={2}
-          adjustsFontSizeToFit
-          style={[styles.words, { lineHeight }]}
-        >
-          {prompt}
-        </Text>
-      </BarTextLimit>
+      <Text
+        role="heading"
+        weight="semibold"
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        style={[styles.words, { lineHeight }]}
+      >
+        {prompt}
+      </Text>
     </View>
   );
 }

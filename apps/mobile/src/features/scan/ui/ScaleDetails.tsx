@@ -1,7 +1,7 @@
 import { size, space } from "@cubeslip/design-tokens";
 import { readQuantity } from "@cubeslip/freight";
 import { useRef, type ComponentProps } from "react";
-import { StyleSheet, View, type TextInput } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type TextInput } from "react-native";
 import { useDraftLengthUnit } from "@/entities/draft/model/useDraft";
 import { useDevice } from "@/shared/device";
 import { Segments, TextField } from "@/shared/ui";
@@ -12,6 +12,8 @@ import { EdgeDiagram } from "./BoxDiagram";
 const EDGES = ["left", "right", "height"] as const;
 const SHEETS = STANDARD_SIZES.sheet.map(({ label }) => label);
 const PALLETS = [...STANDARD_SIZES.pallet.map(({ label }) => label), CUSTOM_PALLET];
+/** Room for "121.92" and its unit. */
+const LEAST_FIELD_WIDTH_PT = 2 * size.target;
 
 interface Props {
   form: ScaleForm;
@@ -86,6 +88,7 @@ type FieldProps = Props & { field: ScaleField } & Pick<
   >;
 
 function LengthField({ form, field, wasSubmitted, onChange, onSubmit, ...input }: FieldProps) {
+  const { fontScale } = useWindowDimensions();
   const unit = useDraftLengthUnit();
   const reading = readQuantity(form[field], unit, useDevice().system.decimalMark);
   const isWrong = reading.status === "error" || (wasSubmitted && reading.status !== "value");
@@ -100,12 +103,12 @@ function LengthField({ form, field, wasSubmitted, onChange, onSubmit, ...input }
       error={isWrong ? message : undefined}
       onChangeText={(text) => onChange({ [field]: text })}
       onSubmitEditing={onSubmit}
-      style={styles.field}
+      style={[styles.field, { minWidth: LEAST_FIELD_WIDTH_PT * fontScale }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: space.md },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
   field: { flex: 1 },
 });
