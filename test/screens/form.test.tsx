@@ -136,6 +136,14 @@ test("a removed photo is not saved", async () => {
   expect(await stored()).toMatchObject([{ snapshotRef: null }]);
 });
 
+test("a reference too long for its field shows whole below it", async () => {
+  const reference = "0123456789".repeat(4);
+
+  await startManualEntry({ "Reference / PRO": reference });
+
+  expect(screen.getByText(reference)).toBeVisible();
+});
+
 test("Save & next confirms the save, and keeps only the reference and the units", async () => {
   await startManualEntry({ ...PALLET, "Reference / PRO": "123", Pieces: "2", Notes: "Torn" });
   for (const choice of ["cm", "kg", "Crate"]) await press(choice, "radio");

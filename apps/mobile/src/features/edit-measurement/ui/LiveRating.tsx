@@ -11,7 +11,7 @@ import { View } from "react-native";
 import { isLowConfidence } from "@/entities/measurement/model/isLowConfidence";
 import { CLASS_LABEL } from "@/entities/measurement/model/labels";
 import { stylesFor } from "@/shared/theme";
-import { BarTextLimit, Text } from "@/shared/ui";
+import { Text } from "@/shared/ui";
 import { cubicFeetIn, loadIn } from "../model/readFields";
 import { scanClaims } from "../model/scanClaims";
 import type { FormFields } from "../model/useFields";
@@ -31,37 +31,35 @@ export function LiveRating({ form, table }: { form: FormFields; table: ClassTabl
     : doubt && `Could be ${doubt.freightClass}`;
   const missing = whatIsMissing(form.readings);
   return (
-    <BarTextLimit>
-      <View style={styles.strip}>
-        <View style={styles.lines}>
-          <View style={styles.line}>
-            <StripText variant="caption" weight="medium" color="summaryLabel">
-              {CLASS_LABEL}
-            </StripText>
-            {caution !== null && (
-              <StripText variant="caption" color="summaryWarning">
-                {caution}
-              </StripText>
-            )}
-          </View>
-          <View style={styles.line}>
-            {cubicFeet !== null && <StripText>{formatCube(cubicFeet)}</StripText>}
-            {rating && <StripText>{formatDensity(rating.densityPcf)}</StripText>}
-            {missing !== null && <StripText color="summaryWarning">{missing}</StripText>}
-          </View>
-        </View>
-        {rating && (
-          <StripText
-            aria-label={`${CLASS_LABEL}: ${rating.freightClass}`}
-            variant="display"
-            weight="bold"
-            color="summaryFigure"
-          >
-            {rating.freightClass}
+    <View style={styles.strip}>
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <StripText variant="caption" weight="medium" color="summaryLabel">
+            {CLASS_LABEL}
           </StripText>
-        )}
+          {caution !== null && (
+            <StripText variant="caption" color="summaryWarning">
+              {caution}
+            </StripText>
+          )}
+        </View>
+        <View style={styles.line}>
+          {cubicFeet !== null && <StripText>{formatCube(cubicFeet)}</StripText>}
+          {rating && <StripText>{formatDensity(rating.densityPcf)}</StripText>}
+          {missing !== null && <StripText color="summaryWarning">{missing}</StripText>}
+        </View>
       </View>
-    </BarTextLimit>
+      {rating && (
+        <StripText
+          aria-label={`${CLASS_LABEL}: ${rating.freightClass}`}
+          variant="display"
+          weight="bold"
+          color="summaryFigure"
+        >
+          {rating.freightClass}
+        </StripText>
+      )}
+    </View>
   );
 }
 

@@ -10,6 +10,7 @@ import { FormScroll } from "./FormScroll";
 import { LowConfidenceWarning } from "./LowConfidenceWarning";
 import { PhotoField } from "./PhotoField";
 import { PiecesField } from "./PiecesField";
+import { ReferenceField } from "./ReferenceField";
 import { SizeFields } from "./SizeFields";
 import { WeightField } from "./WeightField";
 
@@ -36,16 +37,7 @@ export function MeasurementForm({ form, barcodeButton, doubt, advice, onTakePhot
       </Text>
       {doubt}
       <Card>
-        <TextField
-          {...focus.propsOf("reference")}
-          label="Reference / PRO"
-          placeholder="Optional"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          value={fields.reference}
-          onChangeText={(reference) => set({ reference })}
-          trailing={barcodeButton}
-        />
+        <ReferenceField form={form} focus={focus} barcodeButton={barcodeButton} />
         <View style={styles.labelled}>
           <Text aria-hidden variant="detail" weight="medium" color="secondary">
             Handling unit

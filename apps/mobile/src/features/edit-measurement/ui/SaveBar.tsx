@@ -2,7 +2,7 @@ import { space } from "@cubeslip/design-tokens";
 import type { ClassTable } from "@cubeslip/freight";
 import { StyleSheet, View } from "react-native";
 import { useDraft } from "@/entities/draft/model/useDraft";
-import { Banner, Button } from "@/shared/ui";
+import { Banner, BarTextLimit, Button } from "@/shared/ui";
 import type { FormFields } from "../model/useFields";
 import { useSave } from "../model/useSave";
 import { whatIsMissing } from "../model/whatIsMissing";
@@ -14,8 +14,10 @@ export function SaveBar({ form, table }: { form: FormFields; table: ClassTable }
   const disabled = whatIsMissing(form.readings) !== null;
   return (
     <>
-      {failure !== undefined && <Banner tone="danger" title="Not saved" message={failure} />}
-      <LiveRating form={form} table={table} />
+      <BarTextLimit>
+        {failure !== undefined && <Banner tone="danger" title="Not saved" message={failure} />}
+        <LiveRating form={form} table={table} />
+      </BarTextLimit>
       <View style={styles.buttons}>
         {isNew && (
           <Button

@@ -6,7 +6,7 @@ import { keepSnapshot } from "@/entities/snapshot/model/snapshotFiles";
 import { CameraTroubleState, useCameraAccess } from "@/shared/camera";
 import { useDevice, type Shutter } from "@/shared/device";
 import { useUserStorage } from "@/shared/storage";
-import { Banner, Button, Sheet } from "@/shared/ui";
+import { Banner, BarTextLimit, Button, Sheet } from "@/shared/ui";
 
 interface Props {
   onPhoto: (snapshotRef: string) => void;
@@ -60,13 +60,15 @@ export function PhotoSheet({ onPhoto, onClose }: Props) {
       }
     >
       {capture.isError && (
-        <Banner
-          tone="danger"
-          title="The photo could not be taken"
-          message="Try again, or save without one."
-        />
+        <BarTextLimit>
+          <Banner
+            tone="danger"
+            title="The photo could not be taken"
+            message="Try again, or save without one."
+          />
+        </BarTextLimit>
       )}
-      <View style={styles.view}>
+      <View style={[styles.view, capture.isError && styles.underFailure]}>
         {access === "allowed" && (
           <camera.Viewfinder
             ref={viewfinder}
@@ -87,4 +89,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: overlayColors.backdrop,
   },
+  // Smaller, so that a short phone still shows all of it.
+  underFailure: { width: "65%", alignSelf: "center" },
 });
