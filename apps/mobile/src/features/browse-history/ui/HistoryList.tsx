@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   notices: { gap: space.sm, paddingBottom: space.sm },
   gap: { height: space.sm },
   // Tall enough that Undo never covers the last row.
-  footer: { minHeight: size.tile, padding: space.lg },
+  footer: { minHeight: size.tile + space.md, padding: space.lg },
 });
