@@ -136,6 +136,12 @@ test("a removed photo is not saved", async () => {
   expect(await stored()).toMatchObject([{ snapshotRef: null }]);
 });
 
+test("a load that no packing can move to another class says so", async () => {
+  await startManualEntry({ Length: "1", Width: "1", Height: "1", "Weight per piece": "50000" });
+
+  expect(screen.getByText("No other class is within reach.")).toBeVisible();
+});
+
 test("a reference too long for its field shows whole below it", async () => {
   const reference = "0123456789".repeat(4);
 

@@ -21,7 +21,9 @@ export function ClassBreak({ measurement, table }: Props) {
       {cheaper !== null && <Banner tone="success" icon="trending-down" title={cheaper} />}
       {dearer !== null && <Banner tone="neutral" icon="trending-up" title={dearer} />}
       <Text variant="caption" color="muted">
-        For packing each piece. Declare what you measure.
+        {cheaper === null && dearer === null
+          ? "No other class is within reach."
+          : "For packing each piece. Declare what you measure."}
       </Text>
     </Card>
   );
