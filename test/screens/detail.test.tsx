@@ -4,6 +4,7 @@ import { startFakeServer } from "../fake-server/fakeServer.ts";
 import { fill, press, startSignedIn } from "../phone/runApp.tsx";
 import { sharedFile } from "../phone/sharedFile.ts";
 import { testPhone } from "../phone/testPhone.tsx";
+import { setTextSize } from "../phone/textSize.ts";
 import { shownRows } from "../support/exportedFiles.ts";
 import { fivePallets } from "../support/fivePallets.ts";
 import { SCANNED } from "../support/scannedFields.ts";
@@ -75,6 +76,17 @@ describe("Measurement Detail", () => {
     const [tile] = screen.getAllByText("124,875,000.00 cu ft");
 
     expect(tile.props.maxFontSizeMultiplier).toBeLessThan(2);
+  });
+
+  test.each([1, 2])("a share that fails says so, with text at %d times its size", async (size) => {
+    setTextSize(size);
+    const { phone } = await openDetail([pallet()]);
+    phone.sharing.shareFile.mockRejectedValueOnce(new Error("Another share is open"));
+
+    await press("Share");
+    await press(/^Spreadsheet/);
+
+    expect(await screen.findByText("The share sheet did not open")).toBeOnTheScreen();
   });
 
   test("an edit shows on coming back", async () => {

@@ -1,8 +1,8 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
 import { measurementOf, sampleMeasurements } from "../../dev/sampleMeasurements.ts";
 import { findCard, measuredDaysAgo, setClock, untilListed } from "../phone/lists.ts";
 import { fill, openTab, press, startSignedIn } from "../phone/runApp.tsx";
+import { setTextSize } from "../phone/textSize.ts";
 
 beforeEach(() => setClock(new Date(2026, 5, 10, 12)));
 
@@ -68,7 +68,7 @@ test("a custom range takes its days from the phone's calendar", async () => {
 });
 
 test("with large text, the presets make way for the calendar", async () => {
-  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 2 } });
+  setTextSize(2);
   await openHistory();
   await press("All dates");
   await press("Custom");

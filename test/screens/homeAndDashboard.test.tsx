@@ -1,8 +1,9 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
-import { AppState, Dimensions } from "react-native";
+import { AppState } from "react-native";
 import { measuredDaysAgo, setClock, untilListed } from "../phone/lists.ts";
 import { openTab, press, startSignedIn } from "../phone/runApp.tsx";
 import { testPhone } from "../phone/testPhone.tsx";
+import { setTextSize } from "../phone/textSize.ts";
 
 const mockChartsLoaded = jest.fn();
 jest.mock("victory-native", () => {
@@ -17,10 +18,6 @@ AppState.addEventListener.mockImplementation((_, listener) => {
 });
 
 beforeEach(() => setClock(new Date(2026, 5, 10, 12)));
-
-const usualWindow = Dimensions.get("window");
-const setTextSize = (fontScale) => Dimensions.set({ window: { ...usualWindow, fontScale } });
-beforeEach(() => setTextSize(1));
 
 function returnToAppAt(date) {
   setClock(date);
