@@ -225,6 +225,18 @@ test("an odd load stays doubtful until a picture from the next corner agrees", a
   expect(screen.getByText(/% confidence$/)).toBeOnTheScreen();
 });
 
+test("the first picture can be gone back to, with its sizes", async () => {
+  await startMarking(PALLET_VIEW, FLOOR_CORNERS);
+  await press("Not a box");
+  await touch(PALLET_VIEW, placeOf(PALLET_VIEW, 24, 20, 30), placeOf(PALLET_VIEW, 24, 20, 48));
+  const sizes = shownSizes();
+  await press("2nd view");
+
+  await press("Back to the first picture");
+
+  expect(shownSizes()).toEqual(sizes);
+});
+
 describe("when the snapshot cannot be kept", () => {
   async function captureOnFullPhone({ goesOn }) {
     const { phone } = await startMarking();

@@ -1,10 +1,11 @@
 import { render, screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
-import { BarTextLimit, Sheet, Text } from "@/shared/ui";
+import { BarTextLimit, OneLineText, Sheet, Text } from "@/shared/ui";
+import { setTextSize } from "../phone/textSize.ts";
 
 function renderInBar(children, { fontScale }) {
-  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
+  setTextSize(fontScale);
   render(
     <SafeAreaInsetsContext value={{ top: 0, bottom: 0 }}>
       <BarTextLimit>{children}</BarTextLimit>
@@ -26,8 +27,20 @@ test.each([
   },
 );
 
-test("a sheet opened from a bar follows the phone's text size in full", async () => {
-  renderInBar(<Sheet title="What gives the scale?" />, { fontScale: 2 });
+test("text that shrinks to fit has a box taller than its line", () => {
+  renderInBar(<OneLineText variant="title">48</OneLineText>, { fontScale: 2 });
 
-  expect(await screen.findByText("What gives the scale?")).toHaveProp("allowFontScaling", true);
+  const { minHeight, lineHeight } = StyleSheet.flatten(screen.getByText("48").props.style);
+  expect(minHeight).toBeGreaterThan(lineHeight);
+});
+
+test("a sheet opened from a bar follows the phone's text size in full", async () => {
+  renderInBar(
+    <Sheet title="Scale">
+      <Text>Pallet</Text>
+    </Sheet>,
+    { fontScale: 2 },
+  );
+
+  expect(await screen.findByText("Pallet")).toHaveProp("allowFontScaling", true);
 });

@@ -15,6 +15,8 @@ const LOOKS: Record<Kind, { ink: ColorName; fill?: ColorName; pressedFill: Color
 
 interface Props {
   label: string;
+  /** For a label that means little when heard alone. */
+  spokenLabel?: string;
   onPress: () => void;
   /** A screen has one primary button. */
   kind?: Kind;
@@ -27,7 +29,17 @@ interface Props {
 }
 
 export function Button(props: Props) {
-  const { label, onPress, kind = "primary", icon, compact, disabled, busy, style } = props;
+  const {
+    label,
+    spokenLabel,
+    onPress,
+    kind = "primary",
+    icon,
+    compact,
+    disabled,
+    busy,
+    style,
+  } = props;
   const styles = useStyles();
   const colors = useColors();
   const look = LOOKS[kind];
@@ -35,7 +47,7 @@ export function Button(props: Props) {
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}

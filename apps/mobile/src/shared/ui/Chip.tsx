@@ -3,6 +3,7 @@ import type { PropsWithChildren } from "react";
 import { Pressable, View } from "react-native";
 import { stylesFor } from "@/shared/theme";
 import { Icon, type IconName } from "./Icon";
+import { OneLineText } from "./OneLineText";
 import { Text } from "./Text";
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 
 export function Chip({ label, spokenLabel, selected, onPress, icon, fillsRow, oneLine }: Props) {
   const styles = useStyles();
+  const Label = oneLine ? OneLineText : Text;
   const ink = selected ? "card" : "secondary";
   return (
     <Pressable
@@ -35,17 +37,9 @@ export function Chip({ label, spokenLabel, selected, onPress, icon, fillsRow, on
       ]}
     >
       {icon && <Icon name={icon} color={ink} size="smallIcon" />}
-      <Text
-        variant="detail"
-        weight="semibold"
-        color={ink}
-        centered
-        numberOfLines={oneLine ? 1 : undefined}
-        adjustsFontSizeToFit={oneLine}
-        style={styles.label}
-      >
+      <Label variant="detail" weight="semibold" color={ink} centered style={styles.label}>
         {label}
-      </Text>
+      </Label>
     </Pressable>
   );
 }

@@ -1,6 +1,6 @@
 import { space } from "@cubeslip/design-tokens";
 import type { ReactNode } from "react";
-import { ActivityIndicator, ScrollView, StyleSheet } from "react-native";
+import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
 import { useColors } from "@/shared/theme";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
@@ -18,15 +18,15 @@ export function Loaded<Data>({ query, children }: Props<Data>) {
 }
 
 export function LoadingState() {
-  const colors = useColors();
   return (
-    <ActivityIndicator
-      aria-label="Loading"
-      size="large"
-      color={colors.accent}
-      style={styles.spinner}
-    />
+    <View style={styles.loading}>
+      <Spinner />
+    </View>
   );
+}
+
+export function Spinner() {
+  return <ActivityIndicator aria-label="Loading" size="large" color={useColors().accent} />;
 }
 
 interface ErrorStateProps {
@@ -56,5 +56,5 @@ export function ErrorState({
 
 const styles = StyleSheet.create({
   failure: { flexGrow: 1 },
-  spinner: { flexGrow: 1, padding: space.xxl },
+  loading: { flexGrow: 1, justifyContent: "center", padding: space.xxl },
 });

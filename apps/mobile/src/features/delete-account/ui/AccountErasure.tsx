@@ -1,9 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { View } from "react-native";
 import { useLiveSession } from "@/entities/session/model/useSession";
 import { useUserStorage } from "@/shared/storage";
-import { EmptyState, ErrorState, LoadingState } from "@/shared/ui";
+import { EmptyState, ErrorState, Spinner } from "@/shared/ui";
 
 /** Erases this phone's copy of a deleted account, and then ends its session. */
 export function AccountErasure({ stopSync }: { stopSync: () => Promise<void> }) {
@@ -23,11 +22,7 @@ export function AccountErasure({ stopSync }: { stopSync: () => Promise<void> }) 
   if (!isError) {
     return (
       <EmptyState
-        illustration={
-          <View>
-            <LoadingState />
-          </View>
-        }
+        illustration={<Spinner />}
         title="Finishing the deletion…"
         message="The account is deleted. Its measurements are being erased from this phone."
       />

@@ -1,9 +1,8 @@
 import { StyleSheet } from "react-native";
 import { Banner, Button, Text } from "@/shared/ui";
-import { scaleHint } from "../model/prompts";
 import type { RetakeReason } from "../model/takeStill";
 import type { LiveCamera } from "../model/useLiveCamera";
-import { useScan, useScanState } from "../model/useScan";
+import { useScaleHint, useScan, useScanState } from "../model/useScan";
 import { LiveSizes } from "./LiveSizes";
 import { ScanCard } from "./ScanCard";
 import { ScanGuide } from "./ScanGuide";
@@ -36,7 +35,7 @@ export function LiveCard({ live, isFirstScan }: Props) {
 
 /** The card has room for one. */
 function MostUsefulNote({ live, isFirstScan }: Props) {
-  const hint = useScanState(({ choice, phoneHeight }) => scaleHint(choice.kind, phoneHeight));
+  const hint = useScaleHint();
   if (live.retakeReason) return <Banner tone="danger" {...RETAKE_NOTICES[live.retakeReason]} />;
   if (live.lacksSensors) {
     return (
@@ -60,6 +59,7 @@ function BackToFirstPicture() {
   return (
     <Button
       label="First picture"
+      spokenLabel="Back to the first picture"
       kind="secondary"
       icon="arrow-undo-outline"
       compact

@@ -3,7 +3,7 @@ import { formatLength, formatMargin, quantityFigure, SIDES, type Side } from "@c
 import type { Reading } from "@cubeslip/scan-geometry";
 import { StyleSheet, View } from "react-native";
 import { useDraftLengthUnit } from "@/entities/draft/model/useDraft";
-import { Text } from "@/shared/ui";
+import { OneLineText, Text } from "@/shared/ui";
 import { useShownReading } from "../model/useScan";
 
 const LETTERS: Record<Side, string> = { length: "L", width: "W", height: "H" };
@@ -26,20 +26,15 @@ function LiveSize({ side, reading }: { side: Side; reading?: Reading }) {
   const spoken = reading ? `${formatLength(reading[`${side}In`], unit)} ${margin}` : "none yet";
   return (
     <View accessible aria-label={`Scanned ${side}: ${spoken}`} style={styles.size}>
-      <Text
-        variant="title"
-        color={reading ? "text" : "muted"}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <OneLineText variant="title" color={reading ? "text" : "muted"}>
         {reading ? quantityFigure(reading[`${side}In`], unit) : "–"}
-      </Text>
-      <Text variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
+      </OneLineText>
+      <OneLineText variant="caption" color="muted">
         <Text variant="caption" weight="bold">
           {LETTERS[side]}
         </Text>{" "}
         {margin ?? unit}
-      </Text>
+      </OneLineText>
     </View>
   );
 }

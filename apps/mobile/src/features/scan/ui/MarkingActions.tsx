@@ -1,7 +1,7 @@
 import { radius, size, space } from "@cubeslip/design-tokens";
 import { Pressable, View } from "react-native";
 import { stylesFor } from "@/shared/theme";
-import { BarTextLimit, Button, Icon, Text, type IconName } from "@/shared/ui";
+import { BarTextLimit, Button, Icon, OneLineText, type IconName } from "@/shared/ui";
 import { nextCorner } from "../model/grips";
 import { canSkip, hasPulledTop } from "../model/marking";
 import type { Measured } from "../model/measureMarking";
@@ -61,9 +61,7 @@ function Tool({ label, icon, onPress }: { label: string; icon: IconName; onPress
       style={({ pressed }) => [styles.tool, pressed && styles.pressed, disabled && styles.disabled]}
     >
       <Icon name={icon} />
-      <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
-        {label}
-      </Text>
+      <OneLineText variant="caption">{label}</OneLineText>
     </Pressable>
   );
 }

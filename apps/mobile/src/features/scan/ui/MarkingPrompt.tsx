@@ -1,7 +1,7 @@
-import { size, space, typeScale } from "@cubeslip/design-tokens";
+import { size, space } from "@cubeslip/design-tokens";
 import { MARK_NAMES } from "@cubeslip/scan-geometry";
 import { StyleSheet, View } from "react-native";
-import { Text, useAnnouncement, useBarTextScale } from "@/shared/ui";
+import { Text, useAnnouncement } from "@/shared/ui";
 import { nextCorner } from "../model/grips";
 import { marksOf } from "../model/marking";
 import type { Measured } from "../model/measureMarking";
@@ -12,7 +12,6 @@ import { CornerDiagram } from "./BoxDiagram";
 export function MarkingPrompt({ held }: { held: Measured }) {
   const prompt = promptFor(held);
   const marks = marksOf(held.marking);
-  const lineHeight = typeScale.detail.lineHeight * useBarTextScale();
   useAnnouncement(prompt);
   return (
     <View style={styles.row}>
@@ -26,7 +25,7 @@ export function MarkingPrompt({ held }: { held: Measured }) {
         weight="semibold"
         numberOfLines={2}
         adjustsFontSizeToFit
-        style={[styles.words, { lineHeight }]}
+        style={styles.words}
       >
         {prompt}
       </Text>
@@ -42,5 +41,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: space.sm,
   },
-  words: { flex: 1 },
+  // The font's own line height shrinks with the letters. A fixed one could never be made to fit.
+  words: { flex: 1, lineHeight: undefined },
 });

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Pressable, View } from "react-native";
 import { useDraftLengthUnit } from "@/entities/draft/model/useDraft";
 import { stylesFor } from "@/shared/theme";
-import { Icon, Text } from "@/shared/ui";
+import { Icon, OneLineText } from "@/shared/ui";
 import { describeScale } from "../model/scaleChoice";
 import { useScanState } from "../model/useScan";
 import { ScaleSheet } from "./ScaleSheet";
@@ -24,20 +24,14 @@ export function ScaleButton() {
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >
         <View style={styles.nameRow}>
-          <Text
-            variant="caption"
-            color="muted"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.name}
-          >
+          <OneLineText variant="caption" color="muted" style={styles.name}>
             {scale.name}
-          </Text>
+          </OneLineText>
           <Icon name="chevron-down" color="muted" size="smallIcon" />
         </View>
-        <Text variant="detail" weight="bold" color="accent" numberOfLines={1} adjustsFontSizeToFit>
+        <OneLineText variant="detail" weight="bold" color="accent">
           {scale.size}
-        </Text>
+        </OneLineText>
       </Pressable>
       {isChoosing && <ScaleSheet onClose={() => setIsChoosing(false)} />}
     </>

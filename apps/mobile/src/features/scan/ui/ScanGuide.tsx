@@ -4,7 +4,8 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Ellipse, G, Path } from "react-native-svg";
 import { useColors } from "@/shared/theme";
-import { IconButton, Sheet, Text } from "@/shared/ui";
+import { Banner, IconButton, Sheet, Text } from "@/shared/ui";
+import { useScaleHint } from "../model/useScan";
 import { BoxShape, CornerDiagram, Drawing } from "./BoxDiagram";
 
 const STEPS = [
@@ -44,6 +45,7 @@ export function ScanGuide() {
 /** Opens the same steps, with how each is done. */
 export function ScanGuideButton() {
   const [isOpen, setIsOpen] = useState(false);
+  const scaleHint = useScaleHint();
   return (
     <>
       <IconButton icon="help-circle-outline" label="How to scan" onPress={() => setIsOpen(true)} />
@@ -60,6 +62,7 @@ export function ScanGuideButton() {
               </View>
             </View>
           ))}
+          <Banner tone="neutral" title="Check the scale first" message={scaleHint} />
         </Sheet>
       )}
     </>

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { formatConfidence } from "@/entities/measurement/model/captureWords";
 import { LOW_CONFIDENCE_WARNING } from "@/entities/measurement/model/labels";
 import { stylesFor } from "@/shared/theme";
-import { Icon, Text, useAnnouncement } from "@/shared/ui";
+import { Icon, OneLineText, Text, useAnnouncement } from "@/shared/ui";
 import type { Measured } from "../model/measureMarking";
 import { markingHint } from "../model/prompts";
 import { useShownReading } from "../model/useScan";
@@ -57,16 +57,9 @@ function Warning({ tone, title, figure, advice }: WarningProps) {
     <View accessible role={isRefusal ? "alert" : undefined}>
       <View style={styles.row}>
         <Icon name={isRefusal ? "alert-circle" : "warning"} color={tone} size="smallIcon" />
-        <Text
-          variant="detail"
-          weight="semibold"
-          color={tone}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.title}
-        >
+        <OneLineText variant="detail" weight="semibold" color={tone} style={styles.title}>
           {title}
-        </Text>
+        </OneLineText>
         <Text variant="detail" weight="semibold" color={tone}>
           {figure}
         </Text>
