@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
+import { removeExportJob } from "@/entities/export-job/model/exportJobs";
 import { RecentExports } from "@/entities/export-job/ui/RecentExports";
 import { filterFromParams } from "@/entities/measurement/model/measurementFilter";
 import { exportMatching } from "@/features/export-spreadsheet/model/exportMatching";
@@ -27,8 +28,8 @@ export function ExportPage() {
   const { state, shareFiles, cancel, finish } = useFileSharing();
 
   function startExport() {
-    const { make, record } = exportMatching(filter, crypto.randomUuid());
-    shareFiles(make, record);
+    const jobId = crypto.randomUuid();
+    shareFiles(exportMatching(filter, jobId), ({ db }) => removeExportJob(db, jobId));
   }
 
   if (state.stage === "several") {
@@ -38,7 +39,7 @@ export function ExportPage() {
         title="Export"
         actionBar={<Button label="Done" kind="secondary" onPress={finish} />}
       >
-        <FileParts {...state} />
+        <FileParts files={state.files} />
       </ScreenFrame>
     );
   }

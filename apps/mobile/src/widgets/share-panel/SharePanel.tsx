@@ -60,7 +60,7 @@ export function SharePanel({ subject, onClose }: Props) {
     >
       {!isLargeText && status}
       {state.stage === "several" ? (
-        <FileParts {...state} />
+        <FileParts files={state.files} />
       ) : (
         <>
           <ActionCard

@@ -37,3 +37,7 @@ export async function recentExportJobs(db: Reader): Promise<ExportJob[]> {
     classFilter: JSON.parse(classFilterJson) as string[],
   }));
 }
+
+export async function removeExportJob(db: Database, id: string): Promise<void> {
+  await db.write(["exportJobs"], (tx) => tx.run("DELETE FROM exportJobs WHERE id = ?", [id]));
+}

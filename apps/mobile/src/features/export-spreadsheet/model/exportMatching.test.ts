@@ -18,12 +18,10 @@ function inJune(...days) {
   );
 }
 
-async function exportFrom(storage, { filter, rowsPerWorkbook, ...watcher } = {}) {
-  const { make, record } = exportMatching({ ...NO_FILTER, ...filter }, "job", rowsPerWorkbook);
+function exportFrom(storage, { filter, rowsPerWorkbook, ...watcher } = {}) {
+  const maker = exportMatching({ ...NO_FILTER, ...filter }, "job", rowsPerWorkbook);
   const { signal } = new AbortController();
-  const files = await makeFiles(storage, make, { signal, onProgress() {}, ...watcher });
-  await record(storage);
-  return files;
+  return makeFiles(storage, maker, { signal, onProgress() {}, ...watcher });
 }
 
 const columnOf = (file, heading) => shownRows(bytesOf(file)).map((row) => row[heading]);

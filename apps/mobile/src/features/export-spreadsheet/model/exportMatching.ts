@@ -1,29 +1,23 @@
-import { addExportJob, type ExportJob } from "@/entities/export-job/model/exportJobs";
+import { addExportJob } from "@/entities/export-job/model/exportJobs";
 import { fileName } from "@/entities/exported-file/model/fileName";
 import type { FileMaker } from "@/entities/exported-file/model/makeFiles";
 import type { MeasurementFilter } from "@/entities/measurement/model/measurementFilter";
 import { countMeasurements } from "@/entities/measurement/model/measurementQueries";
 import { counted } from "@/shared/lib/counts";
 import { formatDayRange } from "@/shared/lib/days";
-import type { UserStorage } from "@/shared/storage";
 import { readBatch, type Batch } from "./readBatch";
 import { ROWS_PER_WORKBOOK, workbookOf, XLSX_MIME_TYPE } from "./workbook";
 
 /** About how much of a row's time goes on reading it, as against writing it. */
 const READING_SHARE = 0.2;
 
-/**
- * An export of what a filter matches. `make` writes it, newest first and a workbook at a time.
- * `record` is a step of its own, so that only what reached the share sheet is listed as exported.
- */
+/** Exports what a filter matches, newest first and a workbook at a time, and records the job. */
 export function exportMatching(
   filter: MeasurementFilter,
   jobId: string,
   rowsPerWorkbook = ROWS_PER_WORKBOOK,
-) {
-  let made: Pick<ExportJob, "from" | "to" | "rowCount"> | undefined;
-
-  const make: FileMaker = async (run, { db }) => {
+): FileMaker {
+  return async (run, { db }) => {
     // Only for the progress bar: a sync can add or remove rows meanwhile.
     const expectedCount = Math.max(1, await countMeasurements(db, filter));
     let rowCount = 0;
@@ -42,21 +36,16 @@ export function exportMatching(
       batch = batch.next && (await batchAfter(batch.next));
     }
     await run.advance(1);
-    made = { ...(filter.range ?? days), rowCount };
-  };
 
-  async function record({ db }: UserStorage) {
-    if (!made) return;
     await addExportJob(db, {
-      ...made,
+      ...(filter.range ?? days),
       id: jobId,
       classFilter: filter.classes,
       search: filter.search,
+      rowCount,
       createdAt: new Date().toISOString(),
     });
-  }
-
-  return { make, record };
+  };
 }
 
 /** A lone workbook is named by the range that was asked for, and a part by the days in it. */

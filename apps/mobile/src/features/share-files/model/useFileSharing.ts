@@ -11,10 +11,10 @@ export type SharingState =
   | { stage: "idle" | "sharing" | "notMade" | "notShared" }
   | { stage: "making"; fractionDone: number }
   /** The share sheet takes one file at a time, so the person picks each of several. */
-  | { stage: "several"; files: ExportedFile[]; onAllShared: () => void };
+  | { stage: "several"; files: ExportedFile[] };
 
-/** Runs once every file has been through the share sheet. */
-type AfterSharing = (storage: UserStorage) => Promise<void>;
+/** Takes back what making a file recorded, when its share sheet does not open. */
+type IfNotShared = (storage: UserStorage) => Promise<void>;
 
 /** Makes files and hands them to the share sheet. Leaving the screen cancels. */
 export function useFileSharing() {
@@ -46,23 +46,24 @@ export function useFileSharing() {
   async function makeAndShare(
     make: FileMaker,
     signal: AbortSignal,
-    afterSharing?: AfterSharing,
+    ifNotShared?: IfNotShared,
   ): Promise<SharingState> {
     const onProgress = (fractionDone: number) => setState({ stage: "making", fractionDone });
     onProgress(0);
     const files = await makeFiles(storage, make, { signal, onProgress });
     const [first] = files;
     if (!first || signal.aborted) return { stage: "idle" };
-    // By then the files have gone, so a failure must not be reported as theirs.
-    const onAllShared = () => void afterSharing?.(storage).catch(() => {});
-    if (files.length > 1) return { stage: "several", files, onAllShared };
-    return openShareSheet(() => sharing.shareFile(first).then(onAllShared));
+    if (files.length > 1) return { stage: "several", files };
+
+    const outcome = await openShareSheet(() => sharing.shareFile(first));
+    if (outcome.stage === "notShared") await ifNotShared?.(storage);
+    return outcome;
   }
 
   return {
     state,
-    shareFiles: (make: FileMaker, afterSharing?: AfterSharing) =>
-      void runAlone((signal) => makeAndShare(make, signal, afterSharing)),
+    shareFiles: (make: FileMaker, ifNotShared?: IfNotShared) =>
+      void runAlone((signal) => makeAndShare(make, signal, ifNotShared)),
     shareText: (text: string) => void runAlone(() => openShareSheet(() => sharing.shareText(text))),
     cancel: () => running.current?.abort(),
     finish: () => setState({ stage: "idle" }),

@@ -6,23 +6,14 @@ import { counted } from "@/shared/lib/counts";
 import { ActionCard, Banner, useAnnouncement } from "@/shared/ui";
 import { SharingFailure } from "./SharingFailure";
 
-interface Props {
-  files: ExportedFile[];
-  onAllShared: () => void;
-}
-
 /** The files of one large export, to be shared one at a time. */
-export function FileParts({ files, onAllShared }: Props) {
+export function FileParts({ files }: { files: ExportedFile[] }) {
   const { sharing } = useDevice();
   // The share sheet does not tell whether a file was sent, only that it was opened.
   const [opened, setOpened] = useState<ExportedFile[]>([]);
   const share = useMutation({
     mutationFn: (file: ExportedFile) => sharing.shareFile(file),
-    onSuccess(_, file) {
-      if (opened.includes(file)) return;
-      setOpened([...opened, file]);
-      if (opened.length + 1 === files.length) onAllShared();
-    },
+    onSuccess: (_, file) => setOpened((earlier) => [...earlier, file]),
   });
   const title = `${counted(files.length, "file")} are ready`;
   useAnnouncement(title);
