@@ -55,6 +55,16 @@ test("a wrong code shows its error beside the field", async () => {
   expect(await screen.findByRole("alert")).toHaveTextContent(/That code is not right/);
 });
 
+test("when no new code is sent, the reason stands above the field", async () => {
+  const message = "Too many codes were sent to this email.";
+  server.refuse("POST /auth/start", { code: "too_many_requests", message, retryAfterSeconds: 600 });
+
+  await askForCode();
+
+  const [first] = screen.getAllByText(/^Too many codes|^Code$/, { includeHiddenElements: true });
+  expect(first).toHaveTextContent(message);
+});
+
 test("Resend is held back with a countdown", async () => {
   await askForCode();
 

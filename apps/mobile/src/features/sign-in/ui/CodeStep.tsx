@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { Banner, Button, Text, TextField } from "@/shared/ui";
+import { Button, Text, TextField, useAnnouncement } from "@/shared/ui";
 import { useSecondsUntil } from "../model/useSecondsUntil";
 import { useSignIn } from "../model/useSignIn";
 import { ProblemBanner } from "./ProblemBanner";
@@ -10,10 +10,18 @@ export function CodeStep() {
   const { email, code, fieldError, whyNotSent, resendAtMs, activity, problem } = useStore(state);
   const waitSeconds = useSecondsUntil(resendAtMs);
   const mustWait = waitSeconds > 0;
+  const notSent = mustWait ? whyNotSent : undefined;
+  useAnnouncement(notSent);
   return (
     <>
+      {/* Above the field, where the keyboard cannot hide it. */}
+      {notSent !== undefined && (
+        <Text variant="detail" weight="semibold" color="warning">
+          {notSent}
+        </Text>
+      )}
       <Text variant="detail" color="secondary">
-        Enter the six-digit code that we sent to{" "}
+        Enter the {notSent ? "latest" : "six-digit"} code that we sent to{" "}
         <Text variant="detail" weight="semibold">
           {email.trim()}
         </Text>
@@ -32,9 +40,6 @@ export function CodeStep() {
       />
       <ProblemBanner problem={problem} />
       <Button label="Sign in" busy={activity === "checkingCode"} onPress={submitCode} />
-      {mustWait && whyNotSent !== undefined && (
-        <Banner tone="info" title="Use your latest code" message={whyNotSent} />
-      )}
       <View style={styles.ways}>
         <Button
           label="Change email"
