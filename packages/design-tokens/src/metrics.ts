@@ -10,6 +10,8 @@ export const size = {
   target: 48,
   largeTarget: 56,
   tabBar: 64,
+  /** From the bottom to a floating notice: clear of the tab bar, or of a screen's main action. */
+  noticeClearance: 96,
   smallIcon: 16,
   icon: 22,
   largeIcon: 32,

@@ -76,5 +76,8 @@ const styles = StyleSheet.create({
   notices: { gap: space.sm, paddingBottom: space.sm },
   gap: { height: space.sm },
   // Tall enough that Undo never covers the last row.
-  footer: { minHeight: size.tile + space.md, padding: space.lg },
+  footer: {
+    minHeight: size.noticeClearance - size.tabBar + size.largeTarget + space.xs,
+    padding: space.lg,
+  },
 });

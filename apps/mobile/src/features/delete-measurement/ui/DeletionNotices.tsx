@@ -6,14 +6,11 @@ import { counted } from "@/shared/lib/counts";
 import { useDeletionStore } from "../model/useDeleteMeasurement";
 import { FloatingNotice } from "./FloatingNotice";
 
-/** High enough to leave the tab bar, or a screen's main action, within reach. */
-const CLEARANCE = size.tabBar + space.xxl;
-
 export function DeletionNotices() {
   const insets = useSafeAreaInsets();
   const { undoableIds, unrestoredIds, deleteFailed, ...deletions } = useStore(useDeletionStore());
   return (
-    <View style={[styles.notices, { bottom: insets.bottom + CLEARANCE }]}>
+    <View style={[styles.notices, { bottom: insets.bottom + size.noticeClearance }]}>
       {deleteFailed && (
         <FloatingNotice
           icon="alert-circle"

@@ -10,14 +10,16 @@ import { RangeEnds } from "./RangeEnds";
 interface Props {
   value: DayChoice;
   onChange: (choice: DayChoice) => void;
+  isInSheet?: boolean;
 }
 
-export function DayRangeChooser({ value, onChange }: Props) {
+export function DayRangeChooser({ value, onChange, isInSheet }: Props) {
   const today = useToday();
   const range = chosenRange(value, today);
   const [picking, setPicking] = useState<keyof DayRange | null>(null);
-  // Large presets would keep the iOS calendar, which opens below them, out of sight.
-  const showsPresets = !useIsLargeText() || picking === null;
+  // In a sheet, large presets would keep the iOS calendar below them out of sight.
+  const isCramped = useIsLargeText() && isInSheet;
+  const showsPresets = !isCramped || picking === null;
 
   function choose(choice: DayChoice) {
     setPicking(null);

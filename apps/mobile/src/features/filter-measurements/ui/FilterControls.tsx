@@ -55,7 +55,7 @@ export function FilterControls({ choices, onChange, searchShortcut }: Props) {
           selected={choices.days !== "all"}
           title="Date range"
         >
-          <DayRangeChooser value={choices.days} onChange={(days) => onChange({ days })} />
+          <DayRangeChooser isInSheet value={choices.days} onChange={(days) => onChange({ days })} />
         </ChipWithSheet>
         <ChipWithSheet
           icon="pricetag-outline"
