@@ -8,7 +8,8 @@ import { SavedNoticeTimer } from "@/features/edit-measurement/ui/SavedNoticeTime
 import { useDraftLifetime } from "@/features/start-measurement/model/useDraftLifetime";
 import { useDevice } from "@/shared/device";
 import { useDatabase } from "@/shared/storage";
-import { Loaded } from "@/shared/ui";
+import { ErrorState, LoadingState } from "@/shared/ui";
+import { ScreenFrame } from "@/widgets/screen-frame";
 
 /** Holds the user's draft: at first the one that they left unsaved, or else an empty one. */
 export function DraftProvider({ children }: PropsWithChildren) {
@@ -19,7 +20,12 @@ export function DraftProvider({ children }: PropsWithChildren) {
     queryFn: async () =>
       (await storedDraft.read(db)) ?? newDraft(crypto.randomUuid(), await storedDefaults.read(db)),
   });
-  return <Loaded query={first}>{(draft) => <Drafts first={draft}>{children}</Drafts>}</Loaded>;
+  if (first.data) return <Drafts first={first.data}>{children}</Drafts>;
+  return (
+    <ScreenFrame>
+      {first.isError ? <ErrorState onRetry={first.refetch} /> : <LoadingState />}
+    </ScreenFrame>
+  );
 }
 
 function Drafts({ first, children }: PropsWithChildren<{ first: Draft }>) {

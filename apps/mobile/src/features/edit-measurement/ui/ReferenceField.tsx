@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { TextField } from "@/shared/ui";
+import { Text, TextField } from "@/shared/ui";
 import type { FieldFocus } from "../model/useFieldFocus";
 import type { FormFields } from "../model/useFields";
 
@@ -16,18 +16,25 @@ interface Props {
 export function ReferenceField({ form, focus, barcodeButton }: Props) {
   const { fontScale } = useWindowDimensions();
   const { reference } = form.fields;
-  const isLong = reference.length * fontScale > CHARACTERS_IN_VIEW;
+  const isLong =
+    form.readings.reference.status === "value" && reference.length * fontScale > CHARACTERS_IN_VIEW;
   return (
-    <TextField
-      {...focus.propsOf("reference")}
-      label="Reference / PRO"
-      placeholder="Optional"
-      hint={isLong ? reference : undefined}
-      autoCapitalize="characters"
-      autoCorrect={false}
-      value={reference}
-      onChangeText={(text) => form.set({ reference: text })}
-      trailing={barcodeButton}
-    />
+    <>
+      <TextField
+        {...focus.propsOf("reference")}
+        label="Reference / PRO"
+        placeholder="Optional"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={reference}
+        onChangeText={(text) => form.set({ reference: text })}
+        trailing={barcodeButton}
+      />
+      {isLong && (
+        <Text aria-hidden variant="caption" color="muted">
+          {reference}
+        </Text>
+      )}
+    </>
   );
 }
