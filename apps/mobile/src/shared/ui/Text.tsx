@@ -37,8 +37,7 @@ export function Text({
       allowFontScaling={barScale === null}
       {...rest}
       style={[
-        steps[variant],
-        barScale !== null && scaledBy(barScale, variant),
+        barScale === null ? steps[variant] : scaledStep(variant, barScale, rest),
         styles.tabular,
         centered && styles.centered,
         { color: colors[color] },
@@ -50,9 +49,12 @@ export function Text({
 }
 
 /** Android's `maxFontSizeMultiplier` limits the letters, but lets the line's height grow on. */
-function scaledBy(scale: number, variant: TypeStep) {
-  const { fontSize, lineHeight } = typeScale[variant];
-  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+function scaledStep(variant: TypeStep, scale: number, text: TextProps) {
+  const { fontFamily, fontSize, lineHeight } = typeScale[variant];
+  const letters = { fontFamily, fontSize: fontSize * scale };
+  // Lines that shrink to fit need the font's own height, as a given one does not shrink with them.
+  const hasShrinkingLines = text.adjustsFontSizeToFit && text.numberOfLines !== 1;
+  return hasShrinkingLines ? letters : { ...letters, lineHeight: lineHeight * scale };
 }
 
 const steps = StyleSheet.create(typeScale);

@@ -41,6 +41,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: space.sm,
   },
-  // The font's own line height shrinks with the letters. A fixed one could never be made to fit.
-  words: { flex: 1, lineHeight: undefined },
+  words: { flex: 1 },
 });
