@@ -26,27 +26,33 @@ export function ValueRow({ label, value }: { label: string; value: string }) {
 
 type SegmentsRowProps<Value extends string | number> = ComponentProps<typeof Segments<Value>> & {
   hint?: string;
+  /** A banner under the row, such as why its choice was not saved. */
+  notice?: ReactNode;
 };
 
 /** A pair of segments sits beside its label where it fits. More, or large ones, get a line of their own. */
 export function SegmentsRow<Value extends string | number>({
   hint,
+  notice,
   ...segments
 }: SegmentsRowProps<Value>) {
   const styles = useStyles();
   const sitsBeside = !useIsLargeText() && segments.options.length === 2;
   return (
-    <View style={[styles.row, styles.wrapping]}>
-      <Text style={styles.words}>{segments.label}</Text>
-      <View style={!sitsBeside && styles.wholeLine}>
-        <Segments {...segments} compact={sitsBeside} />
+    <>
+      <View style={[styles.row, styles.wrapping]}>
+        <Text style={styles.words}>{segments.label}</Text>
+        <View style={!sitsBeside && styles.wholeLine}>
+          <Segments {...segments} compact={sitsBeside} />
+        </View>
+        {hint !== undefined && (
+          <Text variant="caption" color="muted" style={styles.hint}>
+            {hint}
+          </Text>
+        )}
       </View>
-      {hint !== undefined && (
-        <Text variant="caption" color="muted" style={styles.hint}>
-          {hint}
-        </Text>
-      )}
-    </View>
+      {notice && <View style={styles.notice}>{notice}</View>}
+    </>
   );
 }
 

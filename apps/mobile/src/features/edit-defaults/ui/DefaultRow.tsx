@@ -1,7 +1,5 @@
-import { space } from "@cubeslip/design-tokens";
 import { useMutation } from "@tanstack/react-query";
 import type { ComponentProps } from "react";
-import { StyleSheet, View } from "react-native";
 import { changeDefaults, type DefaultsChange } from "@/entities/user-defaults/model/userDefaults";
 import { useDatabase } from "@/shared/storage";
 import { Banner, SegmentsRow } from "@/shared/ui";
@@ -19,20 +17,14 @@ export function DefaultRow<Value extends string | number>({ changeOf, ...row }: 
   const saving = useMutation({
     mutationFn: (change: DefaultsChange) => changeDefaults(db, change, Date.now()),
   });
+  const failure = saving.isError && (
+    <Banner
+      tone="danger"
+      title="That change was not saved"
+      action={{ label: "Retry", onPress: () => saving.mutate(saving.variables) }}
+    />
+  );
   return (
-    <>
-      <SegmentsRow {...row} onChange={(value) => saving.mutate(changeOf(value))} />
-      {saving.isError && (
-        <View style={styles.failure}>
-          <Banner
-            tone="danger"
-            title="That change was not saved"
-            action={{ label: "Retry", onPress: () => saving.mutate(saving.variables) }}
-          />
-        </View>
-      )}
-    </>
+    <SegmentsRow {...row} onChange={(value) => saving.mutate(changeOf(value))} notice={failure} />
   );
 }
-
-const styles = StyleSheet.create({ failure: { padding: space.lg, paddingTop: 0 } });
