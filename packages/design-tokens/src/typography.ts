@@ -6,6 +6,9 @@ export const fonts = {
   bold: "Pretendard-Bold",
 } as const;
 
+/** A generous mean for Pretendard's figures and letters. */
+export const EMS_PER_CHARACTER = 0.6;
+
 export const typeScale = {
   figure: { fontSize: 44, lineHeight: 52, fontFamily: fonts.bold },
   display: { fontSize: 28, lineHeight: 36, fontFamily: fonts.bold },

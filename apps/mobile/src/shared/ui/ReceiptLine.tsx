@@ -3,27 +3,17 @@ import { StyleSheet, View } from "react-native";
 import { NumberText } from "./NumberText";
 import { Text } from "./Text";
 
-interface Props {
-  label: string;
-  value: string;
-  /** The sum that gives the value. */
-  working?: string;
-}
-
 /** A label and its value on one line, or on two when they do not fit. */
-export function ReceiptLine({ label, value, working }: Props) {
+export function ReceiptLine({ label, value }: { label: string; value: string }) {
   return (
-    <>
-      <View accessible aria-label={`${label}: ${value}`} style={styles.line}>
-        <Text variant="detail" color="muted">
-          {label}
-        </Text>
-        <NumberText variant="detail" weight="semibold" style={styles.value}>
-          {value}
-        </NumberText>
-      </View>
-      {working !== undefined && <NumberText variant="detail">{working}</NumberText>}
-    </>
+    <View accessible aria-label={`${label}: ${value}`} style={styles.line}>
+      <Text variant="detail" color="muted">
+        {label}
+      </Text>
+      <NumberText variant="detail" weight="semibold" style={styles.value}>
+        {value}
+      </NumberText>
+    </View>
   );
 }
 

@@ -6,7 +6,6 @@ import { Text } from "./Text";
 
 /** A longer figure is too wide for a narrow phone even at the usual text size. */
 const MOST_FIGURE_CHARACTERS = 10;
-const MOST_FIGURE_SCALE = 2;
 
 interface Props {
   label: string;
@@ -30,7 +29,6 @@ export function SummaryCard({ label, figure, suffix, tiles, footnote }: Props) {
           <NumberText
             variant={figure.length > MOST_FIGURE_CHARACTERS ? "title" : "figure"}
             color="summaryFigure"
-            maxFontSizeMultiplier={MOST_FIGURE_SCALE}
           >
             {figure}
           </NumberText>

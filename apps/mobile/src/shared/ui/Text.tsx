@@ -25,15 +25,19 @@ export function Text({
   color = "text",
   weight,
   centered,
+  maxFontSizeMultiplier,
   style,
   ...rest
 }: Props) {
   const colors = useColors();
   const barScale = useContext(BarTextScaleContext);
   const isLargeType = typeScale[variant].fontSize > typeScale.body.fontSize;
+  const mostScale = isLargeType
+    ? Math.min(maxFontSizeMultiplier ?? Infinity, MOST_LARGE_TYPE_SCALE)
+    : maxFontSizeMultiplier;
   return (
     <NativeText
-      maxFontSizeMultiplier={isLargeType ? MOST_LARGE_TYPE_SCALE : undefined}
+      maxFontSizeMultiplier={mostScale}
       allowFontScaling={barScale === null}
       {...rest}
       style={[

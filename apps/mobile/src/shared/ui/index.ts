@@ -10,6 +10,7 @@ export { EmptyState } from "./EmptyState";
 export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { ErrorState, Loaded, LoadingState, Spinner } from "./Loaded";
+export { NumberText } from "./NumberText";
 export { OneLineText } from "./OneLineText";
 export { ReceiptLine } from "./ReceiptLine";
 export { Segments } from "./Segments";

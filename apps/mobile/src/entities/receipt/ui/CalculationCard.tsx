@@ -2,7 +2,7 @@ import { space, stroke } from "@cubeslip/design-tokens";
 import { calculationSteps } from "@cubeslip/freight";
 import { View } from "react-native";
 import { stylesFor } from "@/shared/theme";
-import { Card, ReceiptLine } from "@/shared/ui";
+import { Card, NumberText, ReceiptLine } from "@/shared/ui";
 import type { Receipt } from "../model/useReceipt";
 
 export function CalculationCard({ measurement, table }: Receipt) {
@@ -11,7 +11,8 @@ export function CalculationCard({ measurement, table }: Receipt) {
     <Card title="Calculation">
       {calculationSteps(measurement, table).map(({ label, working, result }) => (
         <View key={label} style={styles.step}>
-          <ReceiptLine label={label} value={result} working={working} />
+          <ReceiptLine label={label} value={result} />
+          <NumberText variant="detail">{working}</NumberText>
         </View>
       ))}
       <ReceiptLine label="Standard version" value={table.version} />

@@ -1,12 +1,9 @@
-import { space, stroke, typeScale } from "@cubeslip/design-tokens";
+import { EMS_PER_CHARACTER, space, stroke, typeScale } from "@cubeslip/design-tokens";
 import { useWindowDimensions } from "react-native";
 import { useColors } from "@/shared/theme";
 
 /** Labels any larger would leave no room for the plot. */
 const MAX_FONT_SCALE = 1.5;
-
-/** A generous mean for Pretendard's figures and letters. */
-const EMS_PER_CHARACTER = 0.6;
 
 /** From the screen's edge to a card's content. */
 const CARD_INSET = space.gutter + stroke.hairline + space.lg;
