@@ -12,13 +12,10 @@ const MEASUREMENTS = [
   measurementOf({ reference: "NEW-2", weightLbPerPiece: 900 }),
 ];
 
-afterEach(() => jest.restoreAllMocks());
-
 async function openHistory(phone) {
-  const app = await startSignedIn({ phone, measurements: MEASUREMENTS });
+  await startSignedIn({ phone, measurements: MEASUREMENTS });
   await openTab("History");
   await screen.findByText("NEW-1");
-  return app;
 }
 
 async function openExport(phone = testPhone()) {

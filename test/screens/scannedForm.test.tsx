@@ -76,7 +76,7 @@ test("a saved record can be scanned again, and its Detail shows the new size", a
   await scanPallet(phone, lookAtBox({ ...PALLET_BOX, heightIn: 36 }));
   await press("Save");
 
-  expect(await screen.findByText(/× 36 in\W+Pallet/)).toBeVisible();
+  expect(await screen.findByText(/× 36 in · Pallet/)).toBeVisible();
 });
 
 test("Save & next goes back to the camera, and the next scan keeps the reference", async () => {
